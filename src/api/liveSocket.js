@@ -1,0 +1,32 @@
+function parseMessage(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * Opens the /live WebSocket and authenticates it. `onClose` is called when the connection fails or
+ * the server ends it. No callback is called after `close()`.
+ */
+export function openLiveSocket({ baseUrl, token, onMessage, onClose }) {
+  const socket = new WebSocket(`${baseUrl.replace(/^http/, 'ws')}/live`);
+  const send = (message) => socket.send(JSON.stringify(message));
+
+  socket.onopen = () => send({ token });
+  socket.onclose = () => onClose();
+  socket.onmessage = ({ data }) => {
+    const message = parseMessage(data);
+    if (message) onMessage(message);
+  };
+
+  function close() {
+    socket.onopen = null;
+    socket.onclose = null;
+    socket.onmessage = null;
+    socket.close();
+  }
+
+  return { send, close };
+}
