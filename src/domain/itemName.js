@@ -1,0 +1,3 @@
+export function getItemName({ brand, model }) {
+  return `${brand} ${model}`;
+}
