@@ -1,0 +1,36 @@
+import { StyleSheet, Text } from 'react-native';
+
+import { colors, fontWeights, typography } from '../constants/theme';
+
+/**
+ * Text in the theme's type scale. `variant` is a key of `typography` and `weight` a key of
+ * `fontWeights`. `isTabular` gives every digit the same width.
+ */
+export function AppText({
+  variant = 'body',
+  weight,
+  color = colors.text,
+  isCentered = false,
+  isTabular = false,
+  style,
+  ...textProps
+}) {
+  return (
+    <Text
+      style={[
+        typography[variant],
+        { color },
+        weight && { fontWeight: fontWeights[weight] },
+        isCentered && styles.centered,
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

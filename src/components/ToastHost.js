@@ -1,0 +1,76 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { AppText } from './AppText';
+import { colors, radii, shadows, sizes, spacing } from '../constants/theme';
+
+// Clears the tab bar and a screen's footer.
+const BOTTOM_OFFSET = 88;
+
+function ToastMessage({ message, Icon, action }) {
+  function handleActionPress() {
+    Toast.hide();
+    action.onPress();
+  }
+
+  return (
+    <View role="status" style={styles.toast}>
+      <Icon size={20} color={colors.textOnDark} />
+      <AppText variant="small" color={colors.textOnDark} style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Pressable
+          role="button"
+          onPress={handleActionPress}
+          style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+        >
+          <AppText weight="bold" color={colors.brandOnDark}>
+            {action.label}
+          </AppText>
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+// The library keeps a hidden toast mounted, where a screen reader could still press its action.
+const TOAST_CONFIG = { info: ({ isVisible, props }) => isVisible && <ToastMessage {...props} /> };
+
+/** Draws the toasts of `useToast`. Mount it once, after the navigator. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="info"
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    minHeight: 56,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.lg,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    borderRadius: radii.md,
+    backgroundColor: colors.text,
+    boxShadow: shadows.floating,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.sm,
+  },
+  pressed: { backgroundColor: colors.charcoalLight },
+});
