@@ -1,3 +1,4 @@
+import { createAccessErrorMonitor } from './accessErrors';
 import { createHttpClient } from './httpClient';
 import { openLiveSocket } from './liveSocket';
 import { sendWithStallTimeout } from './stallTimeout';
@@ -9,10 +10,14 @@ const requireKey = (key) => (body) => body?.[key] !== undefined;
 /** One function for each endpoint. Requests reject with an ApiError or a NetworkError. */
 export function createApiClient({ baseUrl: configuredUrl, token }) {
   const baseUrl = configuredUrl.replace(/\/+$/, '');
-  const { sendRequest } = createHttpClient({ baseUrl, token });
+  const { reportError, subscribe } = createAccessErrorMonitor();
+  const { sendRequest } = createHttpClient({ baseUrl, token, onResponseError: reportError });
 
   return {
     withToken: (memberToken) => createApiClient({ baseUrl, token: memberToken }),
+
+    /** The listener gets each 401 and each 403 `business_inactive`, before its request rejects. */
+    subscribeToAccessErrors: subscribe,
 
     requestCode: (email) =>
       sendRequest('POST', '/auth/code', { data: { email }, expectedStatus: 204 }),

@@ -17,7 +17,7 @@ function createResponseError({ status, data, headers, config }) {
   });
 }
 
-export function createHttpClient({ baseUrl, token }) {
+export function createHttpClient({ baseUrl, token, onResponseError }) {
   const axiosInstance = createAxios({
     baseURL: baseUrl,
     timeout: REQUEST_TIMEOUT_MS,
@@ -35,7 +35,9 @@ export function createHttpClient({ baseUrl, token }) {
       throw new NetworkError(`${method} ${url} failed: ${error.message}`, { cause: error });
     });
     if (response.status !== expectedStatus || !isValidBody(response.data)) {
-      throw createResponseError(response);
+      const error = createResponseError(response);
+      onResponseError(error);
+      throw error;
     }
     return response.data;
   }

@@ -1,0 +1,37 @@
+import { NetworkError } from '../api/errors';
+import { removeUnreferencedPhotos } from './photoCleanup';
+import { pullNextPage } from './pull';
+import { pushNextBatch } from './push';
+
+async function exchangeChanges(context) {
+  const { store, stockState, onBusiness, onMarketplaceEvents } = context;
+  let isComplete = false;
+  while (!isComplete) {
+    // The queue is checked before every page, so a take-off never waits for a long download.
+    const step = store.queue.getOperations().length > 0 ? pushNextBatch : pullNextPage;
+    const { hasMore = true, business, marketplaceEvents } = await step(context);
+    stockState.setState({ isOffline: false });
+    if (business) onBusiness(business);
+    if (marketplaceEvents.length > 0) onMarketplaceEvents(marketplaceEvents);
+    isComplete = !hasMore;
+  }
+  await store.runExclusive(() => removeUnreferencedPhotos(store));
+}
+
+/**
+ * Runs one sync: pushes until the queue is empty, pulls until `hasMore` is false, and cleans up
+ * photo files. Resolves to whether the sync succeeded.
+ */
+export async function runSync(context) {
+  const { stockState } = context;
+  stockState.setState({ isSyncing: true });
+  try {
+    await exchangeChanges(context);
+    stockState.setState({ isSyncing: false, hasSyncFailed: false });
+    return true;
+  } catch (error) {
+    const isOffline = error instanceof NetworkError;
+    stockState.setState({ isSyncing: false, hasSyncFailed: true, isOffline });
+    return false;
+  }
+}
