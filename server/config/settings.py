@@ -1,0 +1,68 @@
+"""Production settings, read from the environment. docs/deployment.md describes each variable."""
+
+import os
+
+import environ
+from django.core.exceptions import ImproperlyConfigured
+
+from config.base_settings import *
+
+REQUIRED_VARIABLES = [
+    "DATABASE_URL",
+    "REDIS_URL",
+    "EMAIL_URL",
+    "SECRET_KEY",
+    "ALLOWED_HOSTS",
+    "MEDIA_ROOT",
+    "MARKETPLACE_API_KEY",
+    "DEFAULT_FROM_EMAIL",
+    "SUPPORT_EMAIL",
+    "TRUSTED_PROXY_COUNT",
+]
+if missing_variables := [name for name in REQUIRED_VARIABLES if not os.getenv(name, "").strip()]:
+    raise ImproperlyConfigured(f"Missing environment variables: {', '.join(missing_variables)}")
+
+env = environ.Env()
+
+SECRET_KEY = os.environ["SECRET_KEY"]
+MARKETPLACE_API_KEY = os.environ["MARKETPLACE_API_KEY"]
+ALLOWED_HOSTS = [host.strip() for host in env.list("ALLOWED_HOSTS")]
+DATABASES = {"default": build_database_settings(env.str("DATABASE_URL"))}
+SIGN_IN_REQUESTS_PER_MINUTE = 60
+
+vars().update(env.email_url("EMAIL_URL"))
+DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
+SUPPORT_EMAIL = env.str("SUPPORT_EMAIL")
+
+REDIS_URL = env.str("REDIS_URL")
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        "CONFIG": {"hosts": [REDIS_URL]},
+    }
+}
+CELERY_BROKER_URL = REDIS_URL
+
+MEDIA_ROOT = env.str("MEDIA_ROOT")
+STATIC_ROOT = env.str("STATIC_ROOT", default=str(BASE_DIR / "var" / "static"))
+STORAGES = {
+    "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"},
+    "staticfiles": {"BACKEND": "whitenoise.storage.CompressedStaticFilesStorage"},
+}
+# WhiteNoise belongs directly after SecurityMiddleware.
+MIDDLEWARE.insert(1, "whitenoise.middleware.WhiteNoiseMiddleware")
+
+TRUSTED_PROXY_COUNT = env.int("TRUSTED_PROXY_COUNT")
+REST_FRAMEWORK["NUM_PROXIES"] = TRUSTED_PROXY_COUNT
+if TRUSTED_PROXY_COUNT > 0:
+    SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
+
+SECURE_SSL_REDIRECT = True
+# Only the back office is redirected: an API client would repeat a redirected POST as a GET.
+# nginx forwards no plain HTTP.
+SECURE_REDIRECT_EXEMPT = [r"^(?!admin/)"]
+SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
+SESSION_COOKIE_SECURE = True
+CSRF_COOKIE_SECURE = True

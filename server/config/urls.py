@@ -1,0 +1,17 @@
+from django.contrib import admin
+from django.urls import include, path
+
+from config.api.health import HealthView
+
+urlpatterns = [
+    path("health", HealthView.as_view()),
+    path("", include("sync.urls")),
+    path("", include("stock.urls")),
+    path("", include("marketplace.urls")),
+    path("", include("accounts.urls")),
+    path("admin/", admin.site.urls),
+]
+
+handler400 = "config.api.error_handlers.handle_bad_request"
+handler404 = "config.api.error_handlers.handle_not_found"
+handler500 = "config.api.error_handlers.handle_server_error"

@@ -1,0 +1,12 @@
+"""Settings for pytest. Django prefixes the database name with `test_`."""
+
+from dev.settings import *
+
+MARKETPLACE_API_KEY = "test-marketplace-key"
+SIGN_IN_REQUESTS_PER_MINUTE = 60
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
+CELERY_TASK_EAGER_PROPAGATES = True
+REST_FRAMEWORK["TEST_REQUEST_DEFAULT_FORMAT"] = "json"
+
+# Race tests hold one connection per thread.
+DATABASES["default"]["OPTIONS"]["pool"] = False
