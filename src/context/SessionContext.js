@@ -24,7 +24,8 @@ export function SessionProvider({ children }) {
 
   useEffect(() => {
     if (!isLoading) {
-      saveSession(storage, session).catch((error) => console.warn('saveSession failed', error));
+      // If storage is full, the session lasts until the app closes.
+      saveSession(storage, session).catch(() => {});
     }
   }, [storage, isLoading, session]);
 
@@ -86,7 +87,7 @@ function createActions({ token, apiClient, setState }) {
     markBusinessInactive,
     setMember: (member) => updateState((state) => replaceSessionField(state, 'member', member)),
     signIn: (session) => setState({ ...SIGNED_OUT_STATE, session }),
-    clearSession: () => updateState(() => SIGNED_OUT_STATE),
+    clearSession: () => setState(SIGNED_OUT_STATE),
     /** Handles a 401. `expiredEmail` lets the sign-in screen explain it and fill in the address. */
     expireSession: () =>
       updateState(({ session }) => ({ ...SIGNED_OUT_STATE, expiredEmail: session.member.email })),

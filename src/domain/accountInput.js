@@ -1,6 +1,6 @@
 export const CODE_LENGTH = 6;
-export const MAX_BUSINESS_NAME_LENGTH = 120;
-export const MAX_REGISTRATION_NO_LENGTH = 40;
+export const MAX_BUSINESS_NAME_LENGTH = 200;
+export const MAX_REGISTRATION_NO_LENGTH = 64;
 export const SECTORS = [
   'usedCars',
   'watches',

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { FormField, getControlStyle } from '../../components/FormField';
+import { spacing } from '../../constants/theme';
+import { CODE_LENGTH, parseCode } from '../../domain/accountInput';
+
+/** A box for each digit, under one invisible input, so that autofill and paste fill them all. */
+export function CodeField({ label, code, error, onChangeCode, ...inputProps }) {
+  const { t } = useTranslation('auth');
+  const [isFocused, setIsFocused] = useState(false);
+  const caretIndex = Math.min(code.length, CODE_LENGTH - 1);
+
+  return (
+    <FormField label={label} error={error}>
+      <View>
+        <View aria-hidden style={styles.boxes}>
+          {Array.from({ length: CODE_LENGTH }, (_, index) => (
+            <DigitBox
+              key={index}
+              digit={code[index]}
+              isFocused={isFocused && index === caretIndex}
+              hasError={Boolean(error)}
+            />
+          ))}
+        </View>
+        <TextInput
+          aria-label={t('code.label')}
+          value={code}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+          caretHidden
+          onChangeText={(text) => onChangeCode(parseCode(text, code))}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[StyleSheet.absoluteFill, styles.input]}
+          {...inputProps}
+        />
+      </View>
+    </FormField>
+  );
+}
+
+function DigitBox({ digit, isFocused, hasError }) {
+  return (
+    <View style={[getControlStyle({ isFocused, hasError }), styles.box]}>
+      <AppText variant="title" maxFontSizeMultiplier={1.5}>
+        {digit}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  boxes: { flexDirection: 'row', gap: spacing.sm },
+  box: { flex: 1, minHeight: 56, justifyContent: 'center', paddingHorizontal: 0 },
+  // iOS sends no touches to a view whose opacity is below 0.01.
+  input: { opacity: 0.015, color: 'transparent' },
+});
