@@ -60,3 +60,22 @@ function summarizeUploads(itemUploads) {
     progress: counted.reduce((sum, upload) => sum + upload.progress, 0) / counted.length,
   };
 }
+
+/**
+ * Returns the refusals that need a decision each, with the `clientIds` that it settles. Operations
+ * queued behind a refused create were refused because of it, so they belong to that create.
+ */
+export function groupRefusals(refusals) {
+  const createsByItemId = new Map();
+  const groups = [];
+  for (const refusal of refusals) {
+    const { type, itemId } = refusal.operation;
+    if (createsByItemId.has(itemId)) {
+      createsByItemId.get(itemId).clientIds.push(refusal.clientId);
+    } else {
+      groups.push({ ...refusal, clientIds: [refusal.clientId] });
+      if (type === 'createItem') createsByItemId.set(itemId, groups.at(-1));
+    }
+  }
+  return groups;
+}

@@ -8,13 +8,13 @@ import { spacing } from '../../constants/theme';
 import { CODE_LENGTH, parseCode } from '../../domain/accountInput';
 
 /** A box for each digit, under one invisible input, so that autofill and paste fill them all. */
-export function CodeField({ label, code, error, onChangeCode, ...inputProps }) {
+export function CodeField({ code, error, onChangeCode, onSubmitEditing }) {
   const { t } = useTranslation('auth');
   const [isFocused, setIsFocused] = useState(false);
   const caretIndex = Math.min(code.length, CODE_LENGTH - 1);
 
   return (
-    <FormField label={label} error={error}>
+    <FormField error={error}>
       <View>
         <View aria-hidden style={styles.boxes}>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
@@ -34,10 +34,10 @@ export function CodeField({ label, code, error, onChangeCode, ...inputProps }) {
           autoFocus
           caretHidden
           onChangeText={(text) => onChangeCode(parseCode(text, code))}
+          onSubmitEditing={onSubmitEditing}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[StyleSheet.absoluteFill, styles.input]}
-          {...inputProps}
         />
       </View>
     </FormField>
@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
   boxes: { flexDirection: 'row', gap: spacing.sm },
   box: { flex: 1, minHeight: 56, justifyContent: 'center', paddingHorizontal: 0 },
   // iOS sends no touches to a view whose opacity is below 0.01.
-  input: { opacity: 0.015, color: 'transparent' },
+  input: { opacity: 0.015 },
 });
