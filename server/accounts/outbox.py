@@ -2,6 +2,8 @@
 
 import logging
 from datetime import timedelta
+from email.encoders import encode_base64
+from email.mime.base import MIMEBase
 
 from django.core.mail import EmailMessage
 from django.db import transaction
@@ -37,10 +39,18 @@ def send_next_due_mail() -> bool:
 def build_message(mail: OutboxMail) -> EmailMessage:
     message = EmailMessage(subject=mail.subject, body=mail.body, to=[mail.recipient])
     if mail.attachment_filename:
-        message.attach(
-            mail.attachment_filename, bytes(mail.attachment_content), mail.attachment_media_type
-        )
+        message.attach(build_attachment(mail))
     return message
+
+
+def build_attachment(mail: OutboxMail) -> MIMEBase:
+    """Encode as base64. Django would send a text type as 8-bit and rewrite its line breaks."""
+    main_type, subtype = mail.attachment_media_type.split("/")
+    attachment = MIMEBase(main_type, subtype, charset="utf-8")
+    attachment.add_header("Content-Disposition", "attachment", filename=mail.attachment_filename)
+    attachment.set_payload(bytes(mail.attachment_content))
+    encode_base64(attachment)
+    return attachment
 
 
 def record_failed_attempt(mail: OutboxMail) -> None:

@@ -1,3 +1,14 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from accounts import views
+
+urlpatterns = [
+    path("auth/code", views.CodeView.as_view()),
+    path("auth/verify", views.VerificationView.as_view()),
+    path("auth/sign-out", views.SignOutView.as_view()),
+    path("applications", views.ApplicationView.as_view()),
+    path("business", views.BusinessView.as_view()),
+    path("members", views.MemberListView.as_view()),
+    path("members/<uuid:member_id>", views.MemberView.as_view()),
+    path("members/<uuid:member_id>/join", views.MemberJoinView.as_view()),
+]

@@ -3,7 +3,7 @@ from decimal import Decimal
 import factory
 from django.utils import timezone
 
-from accounts.models import Business, BusinessStatus, Member, MemberRole, Sector
+from accounts.models import Business, BusinessStatus, Member, MemberRole, OutboxMail, Sector
 
 
 class BusinessFactory(factory.django.DjangoModelFactory):
@@ -33,3 +33,12 @@ class MemberFactory(factory.django.DjangoModelFactory):
     email = factory.Sequence(lambda index: f"member{index}@dealer.example")
     role = MemberRole.OWNER
     joined_at = factory.LazyFunction(timezone.now)
+
+
+class OutboxMailFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = OutboxMail
+
+    recipient = factory.Sequence(lambda index: f"recipient{index}@dealer.example")
+    subject = "Subject"
+    body = "Body"

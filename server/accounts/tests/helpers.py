@@ -34,3 +34,12 @@ def run_concurrently(*functions):
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(run_function, functions))
+
+
+def verify_code(email, code):
+    return APIClient().post("/auth/verify", {"email": email, "code": code})
+
+
+def get_error(response):
+    """Return the status code and error code of `response`."""
+    return response.status_code, response.json()["code"]

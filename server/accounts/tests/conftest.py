@@ -1,0 +1,69 @@
+import socket
+from datetime import UTC, datetime
+
+import pytest
+from channels.layers import get_channel_layer
+from django.test import override_settings
+
+from accounts.models import MemberRole
+from accounts.tests.factories import MemberFactory
+from accounts.tests.helpers import create_member_client
+
+
+@pytest.fixture
+def clock(time_machine):
+    """A stopped clock; advance it with `clock.shift(timedelta)`."""
+    time_machine.move_to(datetime(2026, 3, 2, 4, 0, tzinfo=UTC), tick=False)
+    return time_machine
+
+
+@pytest.fixture
+def staff_member(member):
+    return MemberFactory(business=member.business, role=MemberRole.STAFF)
+
+
+@pytest.fixture
+def staff_client(staff_member):
+    return create_member_client(staff_member)
+
+
+@pytest.fixture
+def request_code(anonymous_client, mailoutbox):
+    """Return a function that requests a code for an address and reads it from the mail."""
+
+    def request_code(email):
+        response = anonymous_client.post("/auth/code", {"email": email})
+        assert response.status_code == 204
+        return mailoutbox[-1].subject.split()[0]
+
+    return request_code
+
+
+@pytest.fixture
+def published_messages(monkeypatch):
+    """The (group name, message type) pairs that are sent to the channel layer."""
+    messages = []
+
+    async def record_message(group_name, message):
+        messages.append((group_name, message["type"]))
+
+    monkeypatch.setattr(get_channel_layer(), "group_send", record_message)
+    return messages
+
+
+@pytest.fixture
+def closed_port():
+    """A loopback port that is bound but refuses connections."""
+    with socket.socket() as server:
+        server.bind(("127.0.0.1", 0))
+        yield server.getsockname()[1]
+
+
+@pytest.fixture
+def smtp_outage(closed_port):
+    """A context manager within which mail goes to an SMTP server that is down."""
+    return override_settings(
+        EMAIL_BACKEND="django.core.mail.backends.smtp.EmailBackend",
+        EMAIL_HOST="127.0.0.1",
+        EMAIL_PORT=closed_port,
+    )
