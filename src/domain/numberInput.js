@@ -1,0 +1,135 @@
+import { getCurrencyDecimals, getCurrencySymbol } from './money';
+import { MAX_MILEAGE_KM, MAX_OWN_PRICE } from '../constants/item';
+
+const MILEAGE_UNITS = ['km', '公里'];
+const GROUPED_INTEGER = /^[1-9]\d{0,2}([ ,.'’])\d{3}(\1\d{3})*$/;
+
+/**
+ * Parses a price typed in major units.
+ * Returns `{ value }` in minor units, or `{ error }` with one of `required`, `invalid_character`,
+ * `invalid_separator`, `max_decimal_places`, `min_value` and `max_value`.
+ */
+export function parsePrice(text, { currency, decimalSeparator }) {
+  return parseNumber(text, {
+    units: listCurrencyMarkers(currency),
+    decimalSeparator,
+    decimalCount: getCurrencyDecimals(currency),
+    minimum: 1,
+    maximum: MAX_OWN_PRICE,
+  });
+}
+
+/** Parses a typed mileage. Returns `{ value }` in kilometres, or `{ error }` as `parsePrice` does. */
+export function parseMileage(text, { decimalSeparator }) {
+  return parseNumber(text, {
+    units: MILEAGE_UNITS,
+    decimalSeparator,
+    decimalCount: 0,
+    minimum: 0,
+    maximum: MAX_MILEAGE_KM,
+  });
+}
+
+/** The inverse of `parsePrice`. */
+export function formatPriceInput(minorUnits, { currency, decimalSeparator }) {
+  const decimalCount = getCurrencyDecimals(currency);
+  const scale = 10 ** decimalCount;
+  const integerText = groupDigits(String(Math.floor(minorUnits / scale)), decimalSeparator);
+  const fraction = minorUnits % scale;
+  return fraction === 0
+    ? integerText
+    : integerText + decimalSeparator + String(fraction).padStart(decimalCount, '0');
+}
+
+/** The inverse of `parseMileage`. */
+export function formatMileageInput(mileageKm, { decimalSeparator }) {
+  return groupDigits(String(mileageKm), decimalSeparator);
+}
+
+/**
+ * Keeps thousands separators in position while digits are typed or deleted. A separator that the
+ * user typed or pasted is never moved: "1234,56" must reach the parser, not become "123,456".
+ */
+export function regroupNumberInput(previousText, nextText, { decimalSeparator }) {
+  const isKeystrokeInGroupedText =
+    previousText === regroupText(previousText, decimalSeparator) &&
+    isDigitEdit(previousText, nextText, decimalSeparator);
+  const hasGroupSeparator = nextText.includes(getGroupSeparator(decimalSeparator));
+  return isKeystrokeInGroupedText || !hasGroupSeparator
+    ? (regroupText(nextText, decimalSeparator) ?? nextText)
+    : nextText;
+}
+
+function parseNumber(text, { units, decimalSeparator, decimalCount, minimum, maximum }) {
+  const numberText = removeUnit(normalizeInput(text), units);
+  if (numberText === '') return { error: 'required' };
+  if (/^[-−–]/.test(numberText)) return { error: 'min_value' };
+  if (!/^[\d ,.'’]+$/.test(numberText)) return { error: 'invalid_character' };
+
+  const [integerText, fractionText = '', ...extraParts] = numberText.split(decimalSeparator);
+  const isIntegerValid = /^\d*$/.test(integerText) || GROUPED_INTEGER.test(integerText);
+  if (!isIntegerValid || /\D/.test(fractionText) || extraParts.length > 0) {
+    return { error: 'invalid_separator' };
+  }
+  if (integerText === '' && fractionText === '') return { error: 'required' };
+  if (fractionText.length > decimalCount) return { error: 'max_decimal_places' };
+
+  const value = Number(integerText.replace(/\D/g, '') + fractionText.padEnd(decimalCount, '0'));
+  if (value < minimum) return { error: 'min_value' };
+  if (value > maximum) return { error: 'max_value' };
+  return { value };
+}
+
+/** Maps full-width forms and Unicode spaces to ASCII. NFKC on all text would read "10²" as 102. */
+function normalizeInput(text) {
+  return text
+    .replace(/[\uff00-\uffef]/g, (character) => character.normalize('NFKC'))
+    .replaceAll('。', '.')
+    .replace(/\s+/g, ' ')
+    .toLowerCase()
+    .trim();
+}
+
+/** For SGD: "sgd", "sg$", "s$" and "$". Another currency's marker is an invalid character. */
+function listCurrencyMarkers(currency) {
+  const symbol = getCurrencySymbol(currency);
+  return [currency, currency.slice(0, 2) + symbol, currency[0] + symbol, symbol].map(
+    normalizeInput,
+  );
+}
+
+function removeUnit(text, units) {
+  const prefix = units.find((unit) => text.startsWith(unit));
+  if (prefix) return text.slice(prefix.length).trim();
+  const suffix = units.find((unit) => text.endsWith(unit));
+  return suffix ? text.slice(0, -suffix.length).trim() : text;
+}
+
+function getGroupSeparator(decimalSeparator) {
+  return decimalSeparator === ',' ? '.' : ',';
+}
+
+function groupDigits(digits, decimalSeparator) {
+  return digits.replace(/\B(?=(\d{3})+$)/g, getGroupSeparator(decimalSeparator));
+}
+
+/** Returns null unless the integer part of `text` is digits and group separators. */
+function regroupText(text, decimalSeparator) {
+  const [integerText, ...fractionParts] = text.split(decimalSeparator);
+  const digits = integerText.replaceAll(getGroupSeparator(decimalSeparator), '');
+  if (!/^\d*$/.test(digits)) return null;
+  // Leading zeros remain after deleting the first digit, and "00,000" would not parse.
+  const groupedDigits = digits.startsWith('0') ? digits : groupDigits(digits, decimalSeparator);
+  return [groupedDigits, ...fractionParts].join(decimalSeparator);
+}
+
+/** Whether the texts differ by exactly one inserted or deleted digit or decimal separator. */
+function isDigitEdit(previousText, nextText, decimalSeparator) {
+  const [shorterText, longerText] =
+    previousText.length < nextText.length ? [previousText, nextText] : [nextText, previousText];
+  return [...longerText].some(
+    (character, index) =>
+      (/\d/.test(character) || character === decimalSeparator) &&
+      longerText.slice(0, index) + longerText.slice(index + 1) === shorterText,
+  );
+}

@@ -1,0 +1,77 @@
+import { normalizeSearchText, removeSeparators } from './searchText';
+import { cleanSingleLineText } from './textInput';
+
+const MAX_RECENT_BRAND_COUNT = 5;
+
+/** The marketplace's values for `field`. `brand` selects the list when `field` is "model". */
+export function getPickListValues(pickLists, { category, field, brand }) {
+  const pickList = pickLists.find(
+    (candidate) =>
+      candidate.category === category &&
+      candidate.field === field &&
+      (field !== 'model' || normalizeSearchText(candidate.brand) === normalizeSearchText(brand)),
+  );
+  return pickList?.values ?? [];
+}
+
+/** The marketplace's values, then those that the dealer typed for earlier items. */
+export function listOptions(pickLists, items, { category, field, brand }) {
+  const usedValues = items
+    .filter((item) => item.category === category && (field !== 'model' || item.brand === brand))
+    .flatMap((item) => (field === 'material' ? item.materials : item[field]));
+  return removeDuplicateOptions([
+    ...getPickListValues(pickLists, { category, field, brand }),
+    ...[...new Set(usedValues)].sort(),
+  ]);
+}
+
+/** The brands of the latest items of `category`, latest first. */
+export function listRecentBrands(items, category) {
+  const latestTimesByBrand = new Map();
+  for (const item of items) {
+    if (item.category === category && item.createdAt > (latestTimesByBrand.get(item.brand) ?? '')) {
+      latestTimesByBrand.set(item.brand, item.createdAt);
+    }
+  }
+  return [...latestTimesByBrand]
+    .sort(([, firstTime], [, secondTime]) => Date.parse(secondTime) - Date.parse(firstTime))
+    .slice(0, MAX_RECENT_BRAND_COUNT)
+    .map(([brand]) => brand);
+}
+
+/** Keeps the first of the options that differ only in case, accents or spacing. */
+export function removeDuplicateOptions(options) {
+  const optionsByKey = new Map();
+  for (const option of options) {
+    const key = normalizeSearchText(option);
+    if (!optionsByKey.has(key)) optionsByKey.set(key, option);
+  }
+  return [...optionsByKey.values()];
+}
+
+/** The options that contain every word of `query`: exact, prefix and word-prefix matches first. */
+export function filterOptions(options, query) {
+  const normalizedQuery = normalizeSearchText(query);
+  return options
+    .map((option) => ({ option, rank: rankMatch(normalizeSearchText(option), normalizedQuery) }))
+    .filter(({ rank }) => rank >= 0)
+    .sort((first, second) => first.rank - second.rank)
+    .map(({ option }) => option);
+}
+
+/** The option's own spelling if `text` names one, otherwise the cleaned text. */
+export function resolveTypedOption(options, text) {
+  const key = normalizeSearchText(text);
+  return options.find((option) => normalizeSearchText(option) === key) ?? cleanSingleLineText(text);
+}
+
+/** Lower is better; -1 is no match. */
+function rankMatch(normalizedOption, normalizedQuery) {
+  const compactOption = removeSeparators(normalizedOption);
+  return [
+    normalizedOption === normalizedQuery,
+    compactOption.startsWith(removeSeparators(normalizedQuery)),
+    normalizedOption.includes(` ${normalizedQuery}`),
+    normalizedQuery.split(' ').every((word) => compactOption.includes(removeSeparators(word))),
+  ].indexOf(true);
+}
