@@ -1,7 +1,7 @@
-import { createAccessErrorMonitor } from '../../src/api/accessErrors';
-import { ApiError, NetworkError } from '../../src/api/errors';
 import { buildBusiness, buildMember, createId } from './factories';
 import { createFakeServer } from './fakeServer';
+import { createAccessErrorMonitor } from '../../src/api/accessErrors';
+import { ApiError, NetworkError } from '../../src/api/errors';
 
 const BASE_URL = 'https://api.lotbook.example';
 const TOKEN = 'fake-token';

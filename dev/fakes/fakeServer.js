@@ -1,5 +1,5 @@
-import { applyOperations, getLastEventId } from '../../src/sync/applyOperations';
 import { buildPhoto } from './factories';
+import { applyOperations, getLastEventId } from '../../src/sync/applyOperations';
 
 const PAGE_SIZE = 500;
 
@@ -9,7 +9,8 @@ function isStale(item, { type, fields, previousFields, previousEventId }) {
   }
   if (type !== 'updateItem') return false;
   const current = { ...item, photoIds: item.photos.map(({ id }) => id) };
-  const isCurrent = (source, name) => JSON.stringify(source[name]) === JSON.stringify(current[name]);
+  const isCurrent = (source, name) =>
+    JSON.stringify(source[name]) === JSON.stringify(current[name]);
   return Object.keys(fields).some(
     (name) => !isCurrent(fields, name) && !isCurrent(previousFields, name),
   );
@@ -111,5 +112,8 @@ export function createFakeServer({ items = [], itemViews = [], pickLists = [] } 
     pushOperation,
     pullChanges,
     storePhoto,
+    rejectNextOperation(errors) {
+      nextErrors = errors;
+    },
   };
 }

@@ -10,9 +10,9 @@ import {
 } from 'react';
 import { AppState } from 'react-native';
 
+import { useServices } from './ServicesContext';
 import { createSyncEngine } from '../sync/syncEngine';
 import { systemClock } from '../sync/systemClock';
-import { useServices } from './ServicesContext';
 
 const StockContext = createContext(null);
 
@@ -56,12 +56,22 @@ function useOpenedEngine(props) {
   return engine ?? null;
 }
 
+function subscribeToNetwork(engine) {
+  let lastStateKey = null;
+  return addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+    // Android repeats the same state whenever the signal strength changes.
+    const stateKey = [type, isConnected, isInternetReachable].join();
+    if (stateKey !== lastStateKey) engine.setNetworkConnected(isConnected);
+    lastStateKey = stateKey;
+  });
+}
+
 function startEngine(engine) {
   // iOS reports 'inactive' under a system dialog, while the app is still visible.
   const handleAppState = (appState) => engine.setForeground(appState !== 'background');
   const subscriptions = [
     AppState.addEventListener('change', handleAppState),
-    addNetworkStateListener(({ isConnected }) => engine.setNetworkConnected(isConnected !== false)),
+    subscribeToNetwork(engine),
   ];
   handleAppState(AppState.currentState);
   engine.start();

@@ -1,5 +1,5 @@
-import { REQUEST_TIMEOUT_MS } from '../api/httpClient';
 import { getRetryDelayMs } from './backoff';
+import { REQUEST_TIMEOUT_MS } from '../api/httpClient';
 
 const HEARTBEAT_INTERVAL_MS = 25_000;
 

@@ -1,5 +1,6 @@
 import { findMarketplaceEvents } from './marketplaceEvents';
 import { selectBatch } from './pushBatch';
+import { getItemName } from '../domain/itemName';
 
 /** Returns one record for each item in `results`, with all of its answered, queued operations. */
 function buildItemRecords(store, results) {
@@ -20,7 +21,7 @@ function findItemName(store, operation, result) {
     ({ type, itemId }) => type === 'createItem' && itemId === operation.itemId,
   );
   const source = result.item ?? createOperation?.fields;
-  return source ? `${source.brand} ${source.model}` : '';
+  return source ? getItemName(source) : '';
 }
 
 async function saveRefusal(store, operation, result, now) {

@@ -1,5 +1,5 @@
-import { createEmitter } from '../api/emitter';
 import { applyOperations } from './applyOperations';
+import { createEmitter } from '../api/emitter';
 
 const compareRefusals = (first, second) =>
   first.refusedAt - second.refusedAt ||

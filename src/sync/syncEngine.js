@@ -1,4 +1,3 @@
-import { createEmitter } from '../api/emitter';
 import { createItemActions } from './itemActions';
 import { createLiveConnection } from './liveConnection';
 import { createLocalActions } from './localActions';
@@ -7,6 +6,7 @@ import { createStockState } from './stockState';
 import { openLocalStore } from './store/localStore';
 import { runSync } from './syncLoop';
 import { createUploader } from './uploader';
+import { createEmitter } from '../api/emitter';
 
 /**
  * Opens the member's store and resolves to an engine, which uses the network only between `start()`

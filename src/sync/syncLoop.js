@@ -1,7 +1,7 @@
-import { NetworkError } from '../api/errors';
 import { removeUnreferencedPhotos } from './photoCleanup';
 import { pullNextPage } from './pull';
 import { pushNextBatch } from './push';
+import { NetworkError } from '../api/errors';
 
 async function exchangeChanges(context) {
   const { store, stockState, onBusiness, onMarketplaceEvents } = context;

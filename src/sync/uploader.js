@@ -120,7 +120,10 @@ export function createUploader({
     tasks = new Map();
     for (const upload of listPendingUploads(stockState.getState(), store.confirmed)) {
       const newTask = { phase: 'ready', progress: 0, failureCount: 0 };
-      tasks.set(upload.photoId, Object.assign(previousTasks.get(upload.photoId) ?? newTask, upload));
+      tasks.set(
+        upload.photoId,
+        Object.assign(previousTasks.get(upload.photoId) ?? newTask, upload),
+      );
     }
     previousTasks.forEach((task, photoId) => {
       if (!canUpload() || !tasks.get(photoId)?.isSendable) cancelTask(task);

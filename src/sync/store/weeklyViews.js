@@ -1,8 +1,9 @@
 import { createShardedMap } from './shardedMap';
+import { DAY_MS } from '../../domain/calendar';
 
 const COUNTS_PER_SHARD = 2000;
 const RETAINED_WEEK_COUNT = 3;
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+const WEEK_MS = 7 * DAY_MS;
 
 /** View counts, stored as one sharded map from item id to count for each week. */
 export function createWeeklyViews(memberStorage, name) {
@@ -68,6 +69,8 @@ export function createWeeklyViews(memberStorage, name) {
     getViewCounts: () => viewCounts,
     listKeys: () => [...weeks.values()].flatMap((week) => week.listKeys()),
     getShardCounts: () =>
-      Object.fromEntries([...weeks].map(([weekStart, week]) => [weekStart, week.listKeys().length])),
+      Object.fromEntries(
+        [...weeks].map(([weekStart, week]) => [weekStart, week.listKeys().length]),
+      ),
   };
 }
