@@ -1,6 +1,6 @@
+import { PHOTO_SIZE_PX } from '../constants/item';
 import { calculateRetailPrice } from '../domain/money';
 
-const PHOTO_SIZE_PX = 1600;
 const STATUS_AFTER_RELIST = { offShelf: 'listed', returned: 'offShelf' };
 
 export const getLastEventId = (item) => item.statusEvents.at(-1).id;

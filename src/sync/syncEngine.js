@@ -151,6 +151,7 @@ export async function createSyncEngine({
     getState,
     subscribe,
     subscribeToMarketplaceEvents: marketplaceEvents.subscribe,
+    getConfirmedItem: store.confirmed.getItem,
     getLocalPhotoUri: (photoId) => photoFiles.getUri(member.id, photoId),
     retryUpload: uploader.retryUpload,
     syncNow: requestSync,
