@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path, re_path
 
-urlpatterns: list[URLPattern] = []
+from stock.views import BlobView, PhotoView, ThumbnailView
+
+urlpatterns = [
+    path("photos/<uuid:id>", PhotoView.as_view()),
+    re_path(r"^blobs/(?P<key>[0-9a-f]{32})$", BlobView.as_view(), name="blob"),
+    re_path(r"^blobs/(?P<key>[0-9a-f]{32})/thumbnail$", ThumbnailView.as_view(), name="thumbnail"),
+]

@@ -1,0 +1,57 @@
+from contextlib import suppress
+from dataclasses import dataclass
+from io import BytesIO
+
+from PIL import Image, ImageOps
+from PIL.JpegImagePlugin import JpegImageFile
+
+from stock.errors import InvalidPhotoError
+from stock.limits import PHOTO_SIZE_PX, THUMBNAIL_SIZE_PX
+
+JPEG_QUALITY = 85
+
+
+@dataclass(frozen=True)
+class EncodedPhoto:
+    full_size: bytes
+    thumbnail: bytes
+
+
+def sanitize_jpeg(content: bytes) -> EncodedPhoto:
+    """Re-encode `content` with its colour profile and no other metadata.
+
+    Raises InvalidPhotoError unless it is a complete JPEG of the required size.
+    """
+    image = _decode_jpeg(content)
+    # Malformed EXIF is no reason to refuse a photo, and Pillow raises many types for it.
+    with suppress(Exception):
+        ImageOps.exif_transpose(image, in_place=True)
+    icc_profile = image.info.get("icc_profile")
+    # Pillow's encoder copies the comment from `info`.
+    image.info.clear()
+    return EncodedPhoto(
+        full_size=_encode_jpeg(image, icc_profile),
+        thumbnail=_encode_jpeg(image.reduce(PHOTO_SIZE_PX // THUMBNAIL_SIZE_PX), icc_profile),
+    )
+
+
+def _decode_jpeg(content: bytes) -> Image.Image:
+    try:
+        image = JpegImageFile(BytesIO(content))
+        # The header is checked first, so a decompression bomb is never decoded.
+        if image.size != (PHOTO_SIZE_PX, PHOTO_SIZE_PX):
+            raise InvalidPhotoError(
+                f"The JPEG must be {PHOTO_SIZE_PX} x {PHOTO_SIZE_PX} pixels, "
+                f"got {image.width} x {image.height}."
+            )
+        # verify() accepts a truncated file; load() does not.
+        image.load()
+    except (OSError, SyntaxError, ValueError) as error:
+        raise InvalidPhotoError from error
+    return image
+
+
+def _encode_jpeg(image: Image.Image, icc_profile: bytes | None) -> bytes:
+    output = BytesIO()
+    image.save(output, "JPEG", quality=JPEG_QUALITY, icc_profile=icc_profile)
+    return output.getvalue()
