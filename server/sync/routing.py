@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from typing import Any
 
-websocket_urlpatterns: list[URLPattern] = []
+from django.urls import path
+
+from sync.consumers import LiveConsumer
+
+# The stubs of path() allow only HTTP views.
+websocket_urlpatterns: list[Any] = [path("live", LiveConsumer.as_asgi())]  # type: ignore[arg-type]
