@@ -32,11 +32,19 @@ const MISSING_IN_HERMES = [
 ].map((member) => ({ ...member, message: 'Hermes does not implement it.' }));
 
 module.exports = defineConfig([
-  globalIgnores(['build/', 'server/.venv/', 'server/var/', '**/.expo/', 'src/api/schema.d.ts']),
+  globalIgnores([
+    'build/',
+    'dev/preview/dist/',
+    'server/.venv/',
+    'server/var/',
+    '**/.expo/',
+    'src/api/schema.d.ts',
+  ]),
   expoConfig,
   {
     rules: {
       eqeqeq: ['error', 'always'],
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
@@ -59,7 +67,7 @@ module.exports = defineConfig([
     files: ['index.js', 'src/**'],
     ignores: TEST_FILES,
     rules: {
-      'no-console': 'error',
+      'no-console': ['error', { allow: ['warn'] }],
       'no-restricted-globals': ['error', 'document', 'localStorage', 'navigator', 'window'],
       'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
       'no-restricted-syntax': [

@@ -1,7 +1,14 @@
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+import { i18n } from '../../src/i18n/i18n';
+
 setUpTests();
+
+i18n.options.saveMissing = true;
+i18n.options.missingKeyHandler = (languages, namespace, key) => {
+  throw new Error(`Translation key ${namespace}:${key} is missing`);
+};
 
 // The first render in a test file also loads React Native's lazily required components.
 configure({ asyncUtilTimeout: 15_000 });

@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
-import { colors, radii, spacing, tones } from '../constants/theme';
+import { IconBadge } from './IconBadge';
+import { colors, spacing } from '../constants/theme';
 
 /** Explains a screen that has no content to show. `children` are its actions. */
 export function EmptyState({ Icon, tone = 'brand', title, message, style, children }) {
-  const { color, backgroundColor } = tones[tone];
   return (
     <View style={[styles.container, style]}>
-      <View style={[styles.iconCircle, { backgroundColor }]}>
-        <Icon size={40} color={color} />
+      <View style={styles.badge}>
+        <IconBadge Icon={Icon} tone={tone} size={88} />
       </View>
       <AppText role="heading" variant="heading" isCentered>
         {title}
@@ -26,14 +26,6 @@ export function EmptyState({ Icon, tone = 'brand', title, message, style, childr
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },
-  iconCircle: {
-    width: 88,
-    height: 88,
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: spacing.sm,
-    borderRadius: radii.pill,
-  },
+  badge: { alignItems: 'center', marginBottom: spacing.sm },
   actions: { gap: spacing.md, marginTop: spacing.lg },
 });

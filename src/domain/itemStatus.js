@@ -2,6 +2,11 @@ export function isHeld(item) {
   return item.status === 'listed' || item.status === 'offShelf';
 }
 
+/** Whether the server may still have the item listed. */
+export function isOnMarketplace(item) {
+  return item.status === 'listed' || item.isTakeOffPending === true;
+}
+
 export function canTakeOff(item) {
   return item.status === 'listed';
 }
