@@ -21,7 +21,7 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
         "connect_timeout": 5,
         # Without lock_timeout, writers queued behind one business would occupy the whole pool.
         "options": "-c lock_timeout=5s",
-        "pool": {"min_size": 1, "max_size": 10, "timeout": 5},
+        "pool": {"min_size": 1, "max_size": 10, "timeout": 10},
         **database.get("OPTIONS", {}),
     }
     return database
@@ -47,6 +47,7 @@ INSTALLED_APPS = [
 
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
+    "whitenoise.middleware.WhiteNoiseMiddleware",
     "config.api.middleware.disable_caching",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
@@ -63,7 +64,10 @@ ROOT_URLCONF = "config.urls"
 WSGI_APPLICATION = "config.wsgi.application"
 ASGI_APPLICATION = "config.asgi.application"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+
+# The back office's static files are served from the apps themselves, without collectstatic.
 STATIC_URL = "static/"
+WHITENOISE_USE_FINDERS = True
 
 TEMPLATES = [
     {
@@ -149,7 +153,12 @@ CELERY_BEAT_SCHEDULE = {
 LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "formatters": {
+        "plain": {
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+            "datefmt": "%Y-%m-%dT%H:%M:%S%z",
+        }
+    },
     "handlers": {
         "stdout": {
             "class": "logging.StreamHandler",

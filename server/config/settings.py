@@ -24,10 +24,13 @@ if missing_variables := [name for name in REQUIRED_VARIABLES if not os.getenv(na
 
 env = environ.Env()
 
+# Not read through `env`, which treats a value that starts with "$" as another variable's name.
 SECRET_KEY = os.environ["SECRET_KEY"]
 MARKETPLACE_API_KEY = os.environ["MARKETPLACE_API_KEY"]
+
 ALLOWED_HOSTS = [host.strip() for host in env.list("ALLOWED_HOSTS")]
 DATABASES = {"default": build_database_settings(env.str("DATABASE_URL"))}
+MEDIA_ROOT = env.str("MEDIA_ROOT")
 SIGN_IN_REQUESTS_PER_MINUTE = 60
 
 vars().update(env.email_url("EMAIL_URL"))
@@ -42,15 +45,6 @@ CHANNEL_LAYERS = {
     }
 }
 CELERY_BROKER_URL = REDIS_URL
-
-MEDIA_ROOT = env.str("MEDIA_ROOT")
-STATIC_ROOT = env.str("STATIC_ROOT", default=str(BASE_DIR / "var" / "static"))
-STORAGES = {
-    "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"},
-    "staticfiles": {"BACKEND": "whitenoise.storage.CompressedStaticFilesStorage"},
-}
-# WhiteNoise belongs directly after SecurityMiddleware.
-MIDDLEWARE.insert(1, "whitenoise.middleware.WhiteNoiseMiddleware")
 
 TRUSTED_PROXY_COUNT = env.int("TRUSTED_PROXY_COUNT")
 REST_FRAMEWORK["NUM_PROXIES"] = TRUSTED_PROXY_COUNT

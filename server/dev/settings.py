@@ -28,16 +28,11 @@ CELERY_BROKER_URL = "memory://"
 CELERY_TASK_ALWAYS_EAGER = True
 
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))
-WHITENOISE_USE_FINDERS = True
 WHITENOISE_AUTOREFRESH = True
 
 # daphne replaces runserver with one that also serves /live.
 INSTALLED_APPS = ["daphne", *INSTALLED_APPS, "corsheaders", "dev"]
-MIDDLEWARE = [
-    "corsheaders.middleware.CorsMiddleware",
-    "whitenoise.middleware.WhiteNoiseMiddleware",
-    *MIDDLEWARE,
-]
+MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 
 # The browser preview runs on another port.
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$"]
