@@ -1,0 +1,35 @@
+import { normalizeSearchText, removeSeparators } from './searchText';
+
+// Survives normalization, so that no term matches across two fields.
+const FIELD_DELIMITER = '\u001f';
+const SHORT_NUMBER = /^\d{1,2}$/;
+
+// Items are immutable, so an entry is valid for the lifetime of its item.
+const searchEntries = new WeakMap();
+
+function getSearchEntry(item) {
+  let entry = searchEntries.get(item);
+  if (!entry) {
+    const fields = [`${item.brand} ${item.model}`, item.stockReference, item.notes];
+    const text = normalizeSearchText(fields.join(FIELD_DELIMITER));
+    entry = { text, compactText: removeSeparators(text) };
+    searchEntries.set(item, entry);
+  }
+  return entry;
+}
+
+function createTermPredicate(term) {
+  if (SHORT_NUMBER.test(term)) {
+    // Must start a number, or "mazda 3" would match every Mazda with a 3 in its stock reference.
+    const pattern = new RegExp(`(?:^|\\D)0*${term}`);
+    return (item) => pattern.test(getSearchEntry(item).text);
+  }
+  const compactTerm = removeSeparators(term);
+  return (item) => getSearchEntry(item).compactText.includes(compactTerm);
+}
+
+/** Returns the items whose brand, model, stock reference and notes contain every term of `query`. */
+export function searchItems(items, query) {
+  const terms = normalizeSearchText(query).split(' ').filter(Boolean);
+  return terms.reduce((matches, term) => matches.filter(createTermPredicate(term)), items);
+}
