@@ -1,0 +1,46 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { spacing } from '../../constants/theme';
+import { useStockState } from '../../context/StockContext';
+import { DEFAULT_FILTER } from '../../domain/stockFilter';
+import { searchItems } from '../../domain/stockSearch';
+
+export function NoMatchState({ searchText, onFilterChange, onClear }) {
+  const { t } = useTranslation('stock');
+  const items = useStockState((state) => state.items);
+  // The item that a search is for may be outside the filter, for example because it has sold.
+  const unfilteredCount = searchText ? searchItems(items, searchText).length : 0;
+
+  return (
+    <EmptyState
+      Icon={SearchX}
+      tone="neutral"
+      title={t('noMatch.title')}
+      message={t(searchText && unfilteredCount === 0 ? 'noMatch.searchMessage' : 'noMatch.message')}
+      style={styles.container}
+    >
+      <Button
+        label={t('filter.clear')}
+        variant="secondary"
+        onPress={onClear}
+        style={styles.button}
+      />
+      {unfilteredCount > 0 && (
+        <Button
+          label={t('noMatch.showAll', { count: unfilteredCount })}
+          variant="text"
+          onPress={() => onFilterChange({ ...DEFAULT_FILTER, status: 'all' })}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { padding: spacing.xxl },
+  button: { alignSelf: 'center', paddingHorizontal: spacing.xxl },
+});
