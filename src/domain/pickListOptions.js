@@ -65,6 +65,12 @@ export function resolveTypedOption(options, text) {
   return options.find((option) => normalizeSearchText(option) === key) ?? cleanSingleLineText(text);
 }
 
+export function toggleOption(selectedOptions, option) {
+  return selectedOptions.includes(option)
+    ? selectedOptions.filter((selectedOption) => selectedOption !== option)
+    : [...selectedOptions, option];
+}
+
 /** Lower is better; -1 is no match. */
 function rankMatch(normalizedOption, normalizedQuery) {
   const compactOption = removeSeparators(normalizedOption);

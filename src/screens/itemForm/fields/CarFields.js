@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+
+import { DateField } from './DateField';
+import { FieldPair } from './FieldPair';
+import { MonthField } from './MonthField';
+import { Notice } from '../../../components/Notice';
+import { TextField } from '../../../components/TextField';
+import { splitDateString, toDateString } from '../../../domain/calendar';
+import { isCoeExpired } from '../../../domain/coe';
+import { regroupNumberInput } from '../../../domain/numberInput';
+import { useInputFormat } from '../../../hooks/useInputFormat';
+import { useNow } from '../../../hooks/useNow';
+import { FieldAnchor } from '../form/FormScreen';
+
+const COE_TERM_MONTHS = 120;
+
+/** The first day of the month that is `monthCount` months after `monthString`. */
+function addMonths(monthString, monthCount) {
+  const { year, month } = splitDateString(monthString);
+  return toDateString(new Date(year, month - 1 + monthCount));
+}
+
+export function CarFields({ form }) {
+  const { t } = useTranslation('itemForm');
+  const inputFormat = useInputFormat();
+  const today = toDateString(useNow());
+  const { regMonth, coeExpiry, mileageText } = form.values;
+  const isCoeValid = !form.errors.coeExpiry;
+  const defaultCoeExpiry = regMonth ? addMonths(regMonth, COE_TERM_MONTHS) : today;
+
+  return (
+    <>
+      <FieldPair>
+        <FieldAnchor form={form} name="regMonth">
+          <MonthField
+            label={t('fields.regMonth')}
+            value={regMonth}
+            error={form.getError('regMonth')}
+            onChange={(month) => form.setValues({ regMonth: month })}
+          />
+        </FieldAnchor>
+        <FieldAnchor form={form} name="coeExpiry">
+          <DateField
+            label={t('fields.coeExpiry')}
+            value={coeExpiry}
+            initialDate={isCoeValid ? coeExpiry : defaultCoeExpiry}
+            minimumDate={regMonth ? addMonths(regMonth, 1) : undefined}
+            error={form.getError('coeExpiry')}
+            onChange={(date) => form.setValues({ coeExpiry: date })}
+          />
+        </FieldAnchor>
+      </FieldPair>
+      {isCoeValid && isCoeExpired(coeExpiry, today) && <Notice message={t('coeExpired')} />}
+      <FieldAnchor form={form} name="mileageKm">
+        <TextField
+          label={t('fields.mileageText')}
+          value={mileageText}
+          error={form.getError('mileageKm')}
+          onChangeText={(text) =>
+            form.setValues({ mileageText: regroupNumberInput(mileageText, text, inputFormat) })
+          }
+          inputMode="numeric"
+          autoComplete="off"
+        />
+      </FieldAnchor>
+    </>
+  );
+}

@@ -1,0 +1,163 @@
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Notice } from '../../../components/Notice';
+import { SearchField } from '../../../components/SearchField';
+import { MAX_TEXT_LENGTH } from '../../../constants/item';
+import { colors, radii, sizes, spacing } from '../../../constants/theme';
+import {
+  filterOptions,
+  removeDuplicateOptions,
+  resolveTypedOption,
+} from '../../../domain/pickListOptions';
+
+/**
+ * A search field above `options`, for a tall BottomSheet. `recentOptions` come first, and a value
+ * that is not listed can be typed. `optionRole` is 'radio' or 'checkbox'.
+ */
+export function OptionList({
+  options,
+  recentOptions = [],
+  selectedOptions,
+  optionRole = 'radio',
+  onSelect,
+}) {
+  const { t } = useTranslation('itemForm');
+  const [query, setQuery] = useState('');
+  const typedOptions = selectedOptions.filter((option) => option && !options.includes(option));
+  const allOptions = removeDuplicateOptions([...recentOptions, ...typedOptions, ...options]);
+  const matches = filterOptions(allOptions, query);
+  const typedValue = resolveTypedOption(allOptions, query);
+  const isListed = allOptions.includes(typedValue);
+  const isTooLong = [...typedValue].length > MAX_TEXT_LENGTH;
+  const isNewValue = typedValue !== '' && !isListed && !isTooLong;
+
+  function selectOption(option) {
+    setQuery('');
+    onSelect(option);
+  }
+
+  function submitQuery() {
+    if (isListed || (isNewValue && matches.length === 0)) selectOption(typedValue);
+  }
+
+  function renderOption(option) {
+    const isSelected = selectedOptions.includes(option);
+    return (
+      <OptionRow
+        key={option}
+        role={optionRole}
+        label={option}
+        isSelected={isSelected}
+        onPress={() => selectOption(option)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SearchField
+        isOutlined
+        label={t('options.search')}
+        value={query}
+        onChangeText={setQuery}
+        onSubmitEditing={submitQuery}
+        autoCapitalize="words"
+        autoFocus={allOptions.length === 0}
+      />
+      {/* The key returns the list to its top for each query. */}
+      <ScrollView key={query} keyboardShouldPersistTaps="handled">
+        {typedValue === '' && recentOptions.length > 0 ? (
+          <>
+            <Caption text={t('options.recent')} />
+            {recentOptions.map(renderOption)}
+            {matches.length > recentOptions.length && <Caption text={t('options.others')} />}
+            {matches.filter((option) => !recentOptions.includes(option)).map(renderOption)}
+          </>
+        ) : (
+          matches.map(renderOption)
+        )}
+        {matches.length === 0 && !isTooLong && (
+          <Caption text={t(isNewValue ? 'options.noMatch' : 'options.empty')} />
+        )}
+        {isNewValue && <NewValueRow value={typedValue} onPress={() => selectOption(typedValue)} />}
+        {isTooLong && (
+          <Notice tone="brand" message={t('errors.tooLong', { maxLength: MAX_TEXT_LENGTH })} />
+        )}
+      </ScrollView>
+    </>
+  );
+}
+
+function Caption({ text }) {
+  return (
+    <AppText variant="small" color={colors.textSecondary} style={styles.caption}>
+      {text}
+    </AppText>
+  );
+}
+
+function OptionRow({ role, label, isSelected, onPress }) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.row,
+        isSelected && styles.selected,
+        pressed && styles.pressed,
+      ]}
+    >
+      <AppText
+        weight={isSelected ? 'bold' : 'regular'}
+        color={isSelected ? colors.brandDark : colors.text}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+      {isSelected && <Check size={20} color={colors.brandDark} />}
+    </Pressable>
+  );
+}
+
+function NewValueRow({ value, onPress }) {
+  const { t } = useTranslation('itemForm');
+  return (
+    <View style={styles.newValue}>
+      <Pressable
+        role="button"
+        onPress={onPress}
+        style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      >
+        <Plus size={20} color={colors.brandDark} />
+        <AppText weight="medium" color={colors.brandDark} style={styles.label}>
+          {t('options.use', { text: value })}
+        </AppText>
+      </Pressable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { paddingHorizontal: 14, paddingVertical: spacing.sm },
+  row: {
+    minHeight: sizes.control - 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginBottom: 2,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
+  },
+  selected: { backgroundColor: colors.brandTint },
+  pressed: { backgroundColor: colors.border },
+  label: { flex: 1 },
+  newValue: { marginTop: spacing.xs, borderTopWidth: 1, borderTopColor: colors.border },
+});
