@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { ToolButton } from './ToolButton';
+import { spacing } from '../../../constants/theme';
 
 /** The actions on one photo. Reordering uses buttons, which a screen reader can operate. */
 export function PhotoActions({ editor, photo, color, onRetake }) {
