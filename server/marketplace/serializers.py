@@ -63,9 +63,14 @@ class BusinessChangeSerializer(serializers.Serializer[Any]):
     status = serializers.ChoiceField(BusinessStatus.choices, required=False)
     marginPct = StrictDecimalField(
         source="margin_pct",
-        max_digits=None,
+        max_digits=5,
         decimal_places=2,
         min_value=0,
         max_value=MAX_MARGIN_PCT,
         required=False,
     )
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if not attrs:
+            raise serializers.ValidationError("status or marginPct is required.", "required")
+        return attrs

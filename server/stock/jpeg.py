@@ -46,7 +46,7 @@ def _decode_jpeg(content: bytes) -> Image.Image:
             )
         # verify() accepts a truncated file; load() does not.
         image.load()
-    except (OSError, SyntaxError, ValueError) as error:
+    except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
         raise InvalidPhotoError from error
     return image
 
