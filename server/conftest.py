@@ -1,3 +1,5 @@
+import socket
+
 import pytest
 from rest_framework.test import APIClient
 
@@ -37,3 +39,11 @@ def marketplace_client(db, settings):
     client = APIClient()
     client.credentials(HTTP_AUTHORIZATION=f"Bearer {settings.MARKETPLACE_API_KEY}")
     return client
+
+
+@pytest.fixture
+def closed_port():
+    """A loopback port that is bound but refuses connections."""
+    with socket.socket() as server:
+        server.bind(("127.0.0.1", 0))
+        yield server.getsockname()[1]

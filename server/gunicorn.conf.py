@@ -13,6 +13,8 @@ threads = 8
 # Longer than nginx's upstream keepalive_timeout, so that nginx never reuses a closed connection.
 keepalive = 75
 
+# Django decides whether to trust X-Forwarded-Proto, by TRUSTED_PROXY_COUNT.
+secure_scheme_headers = {}
 control_socket_disable = True
 logconfig_dict = {
     **LOGGING,

@@ -1,3 +1,4 @@
+import re
 from typing import Any
 
 import psycopg
@@ -22,9 +23,8 @@ def describe_connection_error(error: psycopg.OperationalError) -> str:
     host = connection.settings_dict["HOST"] or "localhost"
     address = f"{host}:{connection.settings_dict['PORT'] or 5432}"
     example_url = f"postgres://USER:PASSWORD@{address}/{get_database_name()}"
-    first_line = str(error).splitlines()[0]
-    if "FATAL" in first_line or "password" in first_line:
-        reason = first_line.rpartition(": ")[2].strip()
+    if refusal := re.search(r"(?:FATAL|fe_sendauth):\s+(.+)", str(error)):
+        reason = refusal[1]
         return (
             f"PostgreSQL at {address} refused the login ({reason}). Set DATABASE_URL={example_url}"
         )

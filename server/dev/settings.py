@@ -24,8 +24,9 @@ DEFAULT_FROM_EMAIL = "Lotbook <no-reply@lotbook.example>"
 SUPPORT_EMAIL = "support@lotbook.example"
 
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
-CELERY_BROKER_URL = "memory://"
+CELERY_BROKER_URL = "memory://localhost/"
 CELERY_TASK_ALWAYS_EAGER = True
+LOGGING["loggers"]["celery"] = {"level": "WARNING"}
 
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))
 WHITENOISE_AUTOREFRESH = True

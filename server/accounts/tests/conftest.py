@@ -1,4 +1,3 @@
-import socket
 from datetime import UTC, datetime
 
 import pytest
@@ -49,14 +48,6 @@ def published_messages(monkeypatch):
 
     monkeypatch.setattr(get_channel_layer(), "group_send", record_message)
     return messages
-
-
-@pytest.fixture
-def closed_port():
-    """A loopback port that is bound but refuses connections."""
-    with socket.socket() as server:
-        server.bind(("127.0.0.1", 0))
-        yield server.getsockname()[1]
 
 
 @pytest.fixture
