@@ -37,7 +37,13 @@ export function ApplyScreen({ navigation, route }) {
   );
 
   async function submitApplication(code) {
-    signIn(await apiClient.submitApplication({ email, code, ...fields }));
+    try {
+      signIn(await apiClient.submitApplication({ email, code, ...fields }));
+    } catch (error) {
+      if (error.code !== 'account_exists') throw error;
+      // The response to an earlier submission was lost, or an owner has added the address since.
+      signIn(await apiClient.verifyCode(email, code));
+    }
   }
 
   function handleSubmitError(error) {

@@ -8,5 +8,10 @@ import { getErrorMessage } from '../../i18n/errorMessages';
 export function useRequestErrorToast() {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  return (error) => showToast({ message: getErrorMessage(t, error), Icon: TriangleAlert });
+
+  return function showRequestError(error) {
+    // These two replace the screen with one that explains them.
+    if (error.status === 401 || error.code === 'business_inactive') return;
+    showToast({ message: getErrorMessage(t, error), Icon: TriangleAlert });
+  };
 }
