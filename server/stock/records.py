@@ -25,22 +25,21 @@ class ItemRecord:
 
 
 def load_record(business_id: UUID, item_id: UUID) -> ItemRecord:
-    """Raises Item.DoesNotExist if `item_id` is unknown or belongs to another business."""
-    records = load_records(business_id, [item_id])
-    if not records:
-        raise Item.DoesNotExist(f"business {business_id} has no item {item_id}")
-    return records[0]
+    return load_records(business_id, [item_id])[item_id]
 
 
-def load_records(business_id: UUID, item_ids: list[UUID]) -> list[ItemRecord]:
+def load_records(business_id: UUID, item_ids: list[UUID]) -> dict[UUID, ItemRecord]:
+    """Ids that are unknown or belong to another business are left out."""
     items = Item.objects.filter(business_id=business_id, id__in=item_ids).select_related(
         "car_details", "luxury_details"
     )
+    if not items:
+        return {}
     photos = _group_by_item(Photo.objects.filter(item_id__in=item_ids))
     status_events = _group_by_item(StatusEvent.objects.filter(item_id__in=item_ids))
     price_events = _group_by_item(PriceEvent.objects.filter(item_id__in=item_ids))
-    return [
-        ItemRecord(
+    return {
+        item.id: ItemRecord(
             item=item,
             car_details=getattr(item, "car_details", None),
             luxury_details=getattr(item, "luxury_details", None),
@@ -49,7 +48,7 @@ def load_records(business_id: UUID, item_ids: list[UUID]) -> list[ItemRecord]:
             price_events=price_events[item.id],
         )
         for item in items
-    ]
+    }
 
 
 def _group_by_item(rows: Iterable[Child]) -> defaultdict[UUID, list[Child]]:

@@ -1,4 +1,3 @@
-from contextlib import suppress
 from typing import Any
 from uuid import UUID
 
@@ -11,8 +10,8 @@ from accounts.models import Business, Member
 from accounts.revisions import lock_active_business, notify_business_changed
 from config.api.errors import get_error_codes
 from stock.errors import ItemConflictError
-from stock.models import Actor, Item
-from stock.records import ItemRecord, load_record
+from stock.models import Actor
+from stock.records import load_records
 from stock.serializers.fields import parse_uuid
 from stock.services.actions import Action
 from stock.services.items import create_item, update_item
@@ -20,92 +19,105 @@ from stock.services.statuses import delete_item, relist_item, take_off_item
 from sync.models import OperationResult, Outcome
 from sync.serializers import parse_operation
 
+JsonObject = dict[str, Any]
+
 
 @transaction.atomic
-def apply_operations(member: Member, operations: list[dict[str, Any]]) -> list[dict[str, Any]]:
-    """Apply `operations`, given as JSON values, in order. Returns one JSON result for each.
+def apply_operations(member: Member, operations: list[JsonObject]) -> list[JsonObject]:
+    """Apply unvalidated `operations` in order, and return the result of each.
 
     A push is one transaction, so an item that was relisted and taken off again while the phone
     was offline is never for sale in between.
     """
     business = lock_active_business(member.business_id)
     initial_revision = business.revision
-    results = [_apply_once(business, member, operation) for operation in operations]
+    push = Push(business, member, operations)
+    results = [push.apply_once(operation) for operation in operations]
+    push.save_results()
     if business.revision != initial_revision:
         notify_business_changed(business.id)
     return results
 
 
-def _apply_once(business: Business, member: Member, data: dict[str, Any]) -> dict[str, Any]:
-    client_id = parse_uuid(data["clientId"])
-    if client_id is None:
-        result = OperationResult(outcome=Outcome.REJECTED, errors={"clientId": ["invalid"]})
-        return _serialize_result(data["clientId"], result, None)
-    with suppress(OperationResult.DoesNotExist):
-        result = OperationResult.objects.get(business_id=business.id, client_id=client_id)
-        return _serialize_result(data["clientId"], result, _get_item_document(result))
+class Push:
+    """The items and earlier results that `operations` name, loaded once under the lock."""
 
-    result = OperationResult(
-        business_id=business.id, client_id=client_id, item_id=parse_uuid(data.get("itemId"))
-    )
-    document = None
-    try:
-        document = _apply_operation(business, member, parse_operation(data)).item.document
-        result.outcome = Outcome.APPLIED
-    except ItemConflictError as error:
-        result.outcome, result.conflict = Outcome.CONFLICT, error.conflict
-    except ValidationError as error:
-        result.outcome, result.errors = Outcome.REJECTED, get_error_codes(error.detail)
-    result.save()
-    return _serialize_result(data["clientId"], result, document or _get_item_document(result))
+    def __init__(self, business: Business, member: Member, operations: list[JsonObject]) -> None:
+        self.business = business
+        self.member = member
+        earlier_results = OperationResult.objects.filter(
+            business_id=business.id, client_id__in=_collect_uuids(operations, "clientId")
+        )
+        self.results = {result.client_id: result for result in earlier_results}
+        item_ids = _collect_uuids(operations, "itemId")
+        item_ids += [result.item_id for result in earlier_results if result.item_id]
+        self.records = load_records(business.id, item_ids)
+
+    def apply_once(self, data: JsonObject) -> JsonObject:
+        client_id = parse_uuid(data["clientId"])
+        if client_id is None:
+            result = OperationResult(outcome=Outcome.REJECTED, errors={"clientId": ["invalid"]})
+        elif client_id in self.results:
+            result = self.results[client_id]
+        else:
+            result = self.results[client_id] = self._run_operation(client_id, data)
+        return {"clientId": data["clientId"], **self._serialize_result(result)}
+
+    def save_results(self) -> None:
+        OperationResult.objects.bulk_create(
+            result for result in self.results.values() if result.pk is None
+        )
+
+    def _run_operation(self, client_id: UUID, data: JsonObject) -> OperationResult:
+        result = OperationResult(
+            business_id=self.business.id,
+            client_id=client_id,
+            item_id=parse_uuid(data.get("itemId")),
+            outcome=Outcome.APPLIED,
+        )
+        try:
+            self._dispatch_operation(parse_operation(data))
+        except ItemConflictError as error:
+            result.outcome, result.conflict = Outcome.CONFLICT, error.conflict
+        except ValidationError as error:
+            result.outcome, result.errors = Outcome.REJECTED, get_error_codes(error.detail)
+        return result
+
+    def _dispatch_operation(self, operation: JsonObject) -> None:
+        business, item_id = self.business, operation["itemId"]
+        action = Action(
+            actor=Actor.MERCHANT,
+            member_email=self.member.email,
+            at=min(operation["updatedAt"], timezone.now()),
+            event_id=operation["clientId"],
+        )
+        if operation["type"] == "createItem":
+            self.records[item_id] = create_item(business, item_id, action, operation["fields"])
+            return
+        record = self.records.get(item_id)
+        if record is None:
+            raise ValidationError({"itemId": [f"Unknown itemId {item_id}."]}, "does_not_exist")
+        match operation["type"]:
+            case "updateItem":
+                fields, previous_fields = operation["fields"], operation["previousFields"]
+                update_item(business, record, action, fields, previous_fields)
+            case "takeOffItem":
+                take_off_item(business, record, action)
+            case "relistItem":
+                relist_item(business, record, action, operation["previousEventId"])
+            case "deleteItem":
+                delete_item(business, record, action)
+
+    def _serialize_result(self, result: OperationResult) -> JsonObject:
+        body: JsonObject = {"outcome": result.outcome}
+        if result.conflict:
+            body["conflict"] = result.conflict
+        if result.errors:
+            body["errors"] = result.errors
+        record = self.records.get(result.item_id) if result.item_id else None
+        body["item"] = orjson.Fragment(record.item.document) if record else None
+        return body
 
 
-def _apply_operation(business: Business, member: Member, operation: dict[str, Any]) -> ItemRecord:
-    action = Action(
-        actor=Actor.MERCHANT,
-        member_email=member.email,
-        at=min(operation["updatedAt"], timezone.now()),
-        event_id=operation["clientId"],
-    )
-    if operation["type"] == "createItem":
-        return create_item(business, operation["itemId"], action, operation["fields"])
-    record = _load_target(business, operation["itemId"])
-    match operation["type"]:
-        case "updateItem":
-            update_item(business, record, action, operation["fields"], operation["previousFields"])
-        case "takeOffItem":
-            take_off_item(business, record, action)
-        case "relistItem":
-            relist_item(business, record, action, operation["previousEventId"])
-        case "deleteItem":
-            delete_item(business, record, action)
-    return record
-
-
-def _load_target(business: Business, item_id: UUID) -> ItemRecord:
-    try:
-        return load_record(business.id, item_id)
-    except Item.DoesNotExist as error:
-        raise ValidationError({"itemId": [str(error)]}, code="does_not_exist") from error
-
-
-def _get_item_document(result: OperationResult) -> str | None:
-    if result.item_id is None:
-        return None
-    items = Item.objects.filter(business_id=result.business_id, id=result.item_id)
-    return items.values_list("document", flat=True).first()
-
-
-def _serialize_result(
-    client_id: str, result: OperationResult, document: str | None
-) -> dict[str, Any]:
-    body = {
-        "clientId": client_id,
-        "outcome": result.outcome,
-        "item": orjson.Fragment(document) if document else None,
-    }
-    if result.conflict:
-        body["conflict"] = result.conflict
-    if result.errors:
-        body["errors"] = result.errors
-    return body
+def _collect_uuids(operations: list[JsonObject], key: str) -> list[UUID]:
+    return [uuid for operation in operations if (uuid := parse_uuid(operation.get(key)))]

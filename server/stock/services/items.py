@@ -1,6 +1,6 @@
 """Creates and edits items. The caller holds the lock on `business` and notifies its phones.
 
-A function that raises has written nothing, so the caller's transaction can continue.
+A function that raises has changed neither the database nor `record`, so a push can continue.
 """
 
 from typing import Any

@@ -55,7 +55,7 @@ def take_off_all_items(business: Business, statuses: Collection[ItemStatus]) -> 
     item_ids = list(items.values_list("id", flat=True))
     for offset in range(0, len(item_ids), TAKE_OFF_BATCH_SIZE):
         batch_ids = item_ids[offset : offset + TAKE_OFF_BATCH_SIZE]
-        _take_off_batch(business, load_records(business.id, batch_ids))
+        _take_off_batch(business, load_records(business.id, batch_ids).values())
     return len(item_ids)
 
 
@@ -93,7 +93,7 @@ def _append_take_off_event(record: ItemRecord, action: Action) -> StatusEvent:
     return append_status_event(record, record.item.status, replace(action, event_id=uuid4()))
 
 
-def _take_off_batch(business: Business, records: list[ItemRecord]) -> None:
+def _take_off_batch(business: Business, records: Collection[ItemRecord]) -> None:
     first_revision = allocate_revision(business, len(records)) - len(records) + 1
     events = []
     for revision, record in enumerate(records, start=first_revision):
