@@ -1,0 +1,51 @@
+from typing import Any
+
+from django.db.models import Exists, F, OuterRef, QuerySet
+
+from accounts.models import Business, BusinessStatus
+from stock.models import Item, Sale
+from stock.pricing import format_price
+from stock.selectors import list_visible_items
+
+
+def list_businesses() -> QuerySet[Any]:
+    """Annotates `has_duplicate`: another business has the same registration number."""
+    duplicates = Business.objects.filter(registration_no=OuterRef("registration_no"))
+    return Business.objects.annotate(has_duplicate=Exists(duplicates.exclude(id=OuterRef("id"))))
+
+
+def list_duplicates(business: Business) -> QuerySet[Business]:
+    return Business.objects.filter(registration_no=business.registration_no).exclude(id=business.id)
+
+
+def list_applications() -> QuerySet[Any]:
+    return list_businesses().filter(status=BusinessStatus.PENDING).order_by("applied_at")
+
+
+def get_overview_counts() -> dict[str, int]:
+    return {
+        "applications": list_applications().count(),
+        "active_businesses": Business.objects.filter(status=BusinessStatus.ACTIVE).count(),
+        "listings": list_visible_items().count(),
+        "sold_items": Sale.objects.filter(returned_at=None).count(),
+    }
+
+
+def list_item_history(item: Item) -> list[dict[str, Any]]:
+    """Return the status and price changes of `item`, newest first."""
+    currency = item.business.currency
+    status_changes = [
+        {"at": event.at, "change": str(event), "by": event.member_email or "Marketplace"}
+        for event in item.status_events.exclude(from_status=F("to_status"))
+    ]
+    price_changes = [
+        {
+            "at": event.at,
+            "change": f"Own price from {format_price(event.from_price, currency)} "
+            f"to {format_price(event.to_price, currency)}",
+            "by": event.member_email,
+        }
+        for event in item.price_events.all()
+    ]
+    changes: list[dict[str, Any]] = [*status_changes, *price_changes]
+    return sorted(changes, key=lambda change: change["at"], reverse=True)

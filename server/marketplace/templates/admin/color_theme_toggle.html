@@ -1,0 +1,1 @@
+{# Replaces the theme switch: Lotbook has only a light theme. #}
