@@ -1,13 +1,13 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { adjustPrice, calculateRetailPrice, getCurrencyDecimals, getCurrencySymbol } from './money';
 import itemRules from '../../dev/cases/itemRules.json';
 
 describe('calculateRetailPrice', () => {
-  it.each(itemRules.retailPrices)(
-    'returns $retailPrice for $ownPrice at $marginPct%',
-    ({ ownPrice, marginPct, retailPrice }) => {
-      expect(calculateRetailPrice(ownPrice, marginPct)).toBe(retailPrice);
+  it.each(itemRules.retailPriceCases)(
+    'returns $expectedRetailPrice for $ownPrice at $marginPct%',
+    ({ ownPrice, marginPct, expectedRetailPrice }) => {
+      expect(calculateRetailPrice(ownPrice, marginPct)).toBe(expectedRetailPrice);
     },
   );
 

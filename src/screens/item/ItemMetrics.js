@@ -8,8 +8,8 @@ import { colors, spacing } from '../../constants/theme';
 import { useStockState } from '../../context/StockContext';
 import { countDaysBetween, getDaysInStock, isAged } from '../../domain/ageing';
 import { getWeekStart } from '../../domain/calendar';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
+import { useStaleViewsTime } from '../../hooks/useWeekViews';
 
 function Metric({ Icon, text, color = colors.text, children }) {
   return (
@@ -63,17 +63,14 @@ function useViewCount(itemId, weekStart) {
 
 export function ViewsMetric({ itemId }) {
   const { t } = useTranslation('item');
-  const { formatRecentTime } = useFormatters();
   const now = useNow();
   const thisWeekCount = useViewCount(itemId, getWeekStart(now));
   const lastWeekCount = useViewCount(itemId, getWeekStart(now, -1));
-  const staleSince = useStockState((state) => (state.isOffline ? state.lastSyncedAt : null));
+  const staleViewsTime = useStaleViewsTime(now);
   return (
     <Metric Icon={Eye} text={t('common:viewsThisWeek', { count: thisWeekCount })}>
       <Caption>{t('viewsLastWeek', { viewCount: lastWeekCount })}</Caption>
-      {staleSince !== null && (
-        <Caption>{t('viewsAsOf', { time: formatRecentTime(staleSince, now) })}</Caption>
-      )}
+      {staleViewsTime && <Caption>{t('viewsAsOf', { time: staleViewsTime })}</Caption>}
     </Metric>
   );
 }

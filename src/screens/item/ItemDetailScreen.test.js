@@ -1,0 +1,108 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildItem } from '../../../dev/fakes/factories';
+import { flushPromises, pressButton } from '../../../dev/jest/renderApp';
+import { renderItemDetail } from '../../../dev/jest/renderItemDetail';
+
+const ACTION_NAMES = ['Edit', 'Change price', 'Take Off Shelf', 'Relist', 'Delete item'];
+const STILL_FOR_SALE_MESSAGE = 'Saved. Shoppers can still buy it until you’re back online.';
+
+describe('Item Detail actions', () => {
+  it.each([
+    ['listed', ['Edit', 'Change price', 'Take Off Shelf', 'Delete item']],
+    ['offShelf', ['Edit', 'Change price', 'Relist', 'Delete item']],
+    ['returned', ['Edit', 'Change price', 'Relist']],
+    ['sold', []],
+  ])('offers an item that is %s %j', async (status, expectedNames) => {
+    await renderItemDetail(buildItem({ status }));
+
+    const names = ACTION_NAMES.filter((name) => screen.queryByRole('button', { name }));
+
+    expect(names).toEqual(expectedNames);
+  });
+
+  it('does not relist on the second tap of a double tap', async () => {
+    const { getServerItem } = await renderItemDetail(buildItem());
+    await pressButton('Take Off Shelf');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Relist' }));
+    await flushPromises();
+
+    expect(getServerItem().status).toBe('offShelf');
+  });
+
+  it('relists the item on Undo', async () => {
+    const { getServerItem } = await renderItemDetail(buildItem());
+    await pressButton('Take Off Shelf');
+
+    await pressButton('Undo');
+
+    const statuses = getServerItem().statusEvents.map((event) => event.to);
+    expect(statuses).toEqual(['listed', 'offShelf', 'listed']);
+  });
+
+  it('says that an item taken off while offline can still be bought', async () => {
+    const { goOffline } = await renderItemDetail(buildItem());
+    await goOffline();
+
+    await pressButton('Take Off Shelf');
+
+    expect(screen.getByText('Taking off…')).toBeOnTheScreen();
+    expect(screen.getByText(STILL_FOR_SALE_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it('reports a take-off that could not be stored, and leaves the item listed', async () => {
+    const { services } = await renderItemDetail(buildItem());
+    services.storage.setDiskFull(true);
+
+    await pressButton('Take Off Shelf');
+
+    expect(screen.getByText(/That wasn’t saved/)).toBeOnTheScreen();
+    expect(screen.getByText('Listed')).toBeOnTheScreen();
+  });
+
+  it('brings a returned item back off shelf on Relist', async () => {
+    const { getServerItem } = await renderItemDetail(buildItem({ status: 'returned' }));
+
+    await pressButton('Relist');
+
+    expect(getServerItem().status).toBe('offShelf');
+  });
+
+  it('lists a returned item on "List now"', async () => {
+    const { getServerItem } = await renderItemDetail(buildItem({ status: 'returned' }));
+    await pressButton('Relist');
+
+    await pressButton('List now');
+
+    expect(getServerItem().status).toBe('listed');
+  });
+});
+
+describe('deleting an item', () => {
+  it.each([true, false])('follows a confirmation of %s', async (isConfirmed) => {
+    const { services, getServerItem } = await renderItemDetail(buildItem());
+    services.confirm.mockResolvedValue(isConfirmed);
+
+    await pressButton('Delete item');
+
+    expect(getServerItem().deleted).toBe(isConfirmed);
+  });
+
+  it('says that an item deleted while offline can still be bought', async () => {
+    const { goOffline } = await renderItemDetail(buildItem());
+    await goOffline();
+
+    await pressButton('Delete item');
+
+    expect(screen.getByText(STILL_FOR_SALE_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it('explains that a colleague deleted the open item', async () => {
+    const { changeServerItem } = await renderItemDetail(buildItem());
+
+    await changeServerItem({ deleted: true });
+
+    expect(screen.getByText('This item is no longer in stock')).toBeOnTheScreen();
+  });
+});
