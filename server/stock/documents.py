@@ -72,9 +72,9 @@ def _serialize_status_event(event: StatusEvent) -> dict[str, Any]:
         "id": event.uuid,
         "from": event.from_status or None,
         "to": event.to_status,
-        "at": _format_timestamp(event.at),
         "actor": event.actor,
         "memberEmail": event.member_email or None,
+        "at": _format_timestamp(event.at),
     }
 
 

@@ -3,6 +3,8 @@ from datetime import timedelta
 from typing import Any
 
 import orjson
+from django.db.models import TextField
+from django.db.models.functions import Cast
 from django.utils import timezone
 
 from accounts.models import Business
@@ -74,11 +76,12 @@ def _read_item_views_page(business: Business, since_revision: int, last_revision
             week_start__gt=timezone.now().date() - ITEM_VIEWS_MAX_AGE,
         )
         .order_by("revision")
-        .values_list("revision", "item_id", "week_start", "count")[: ITEM_VIEWS_PAGE_SIZE + 1]
+        # Read as text: building a UUID object is most of the cost of a row.
+        .values_list("revision", Cast("item_id", TextField()), "week_start", "count")
     )
     changes = {
         revision: {"itemId": item_id, "weekStart": week_start, "count": count}
-        for revision, item_id, week_start, count in rows
+        for revision, item_id, week_start, count in rows[: ITEM_VIEWS_PAGE_SIZE + 1]
     }
     return _build_page(changes, ITEM_VIEWS_PAGE_SIZE, last_revision)
 
