@@ -18,51 +18,52 @@ function createShelfActions({ syncEngine, showToast, showSaveError, t }) {
     showToast({ message: getMessage('relisted', itemCount), Icon: Eye });
   }
 
-  async function undoTakeOff(operations) {
+  const withSaveErrorToast = (runAction) => async (parameter) => {
     try {
-      await syncEngine.undoTakeOff(operations);
-      showRelistedToast(operations.length);
+      await runAction(parameter);
+      return true;
     } catch {
       showSaveError();
+      return false;
     }
-  }
+  };
 
-  async function takeOffItems(itemIds) {
-    try {
-      const operations = await syncEngine.takeOffItems(itemIds);
-      showToast({
-        message: getMessage('takenOff', itemIds.length),
-        Icon: EyeOff,
-        action: { label: t('actions.undo'), onPress: () => undoTakeOff(operations) },
-      });
-    } catch {
-      showSaveError();
-    }
-  }
+  const undoTakeOff = withSaveErrorToast(async (operations) => {
+    await syncEngine.undoTakeOff(operations);
+    showRelistedToast(operations.length);
+  });
 
-  async function relistItems(itemIds) {
+  const takeOffItems = withSaveErrorToast(async (itemIds) => {
+    const operations = await syncEngine.takeOffItems(itemIds);
+    showToast({
+      message: getMessage('takenOff', itemIds.length),
+      Icon: EyeOff,
+      action: { label: t('actions.undo'), onPress: () => undoTakeOff(operations) },
+    });
+  });
+
+  const relistItems = withSaveErrorToast(async (itemIds) => {
     const { itemsById } = syncEngine.getState();
     // Relisting a returned item only brings it back off shelf.
     const returnedIds = itemIds.filter((itemId) => itemsById.get(itemId)?.status === 'returned');
-    try {
-      await syncEngine.relistItems(itemIds);
-      if (returnedIds.length === 0) {
-        showRelistedToast(itemIds.length);
-      } else {
-        showToast({
-          message: getMessage('restocked', returnedIds.length),
-          action: { label: t('actions.listNow'), onPress: () => relistItems(returnedIds) },
-        });
-      }
-    } catch {
-      showSaveError();
+    await syncEngine.relistItems(itemIds);
+    if (returnedIds.length === 0) {
+      showRelistedToast(itemIds.length);
+    } else {
+      showToast({
+        message: getMessage('restocked', returnedIds.length),
+        action: { label: t('actions.listNow'), onPress: () => relistItems(returnedIds) },
+      });
     }
-  }
+  });
 
   return { takeOffItems, relistItems };
 }
 
-/** `takeOffItems(itemIds)` and `relistItems(itemIds)`. Each reports its outcome in a toast. */
+/**
+ * `takeOffItems(itemIds)` and `relistItems(itemIds)`. Each reports its outcome in a toast, and
+ * resolves to whether it was saved.
+ */
 export function useShelfActions() {
   const { t } = useTranslation();
   const syncEngine = useSyncEngine();
