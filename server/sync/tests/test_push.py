@@ -1,9 +1,14 @@
+import json
+from uuid import uuid4
+
 import pytest
 
 from accounts.errors import BusinessInactiveError
 from accounts.models import Business
 from accounts.tests.factories import MemberFactory
+from stock.documents import build_item_document
 from stock.models import Item
+from stock.records import load_record
 from stock.tests.factories import (
     apply_operation,
     build_create,
@@ -11,6 +16,8 @@ from stock.tests.factories import (
     build_take_off,
     build_update,
     create_item,
+    create_items,
+    generate_id,
 )
 from stock.tests.helpers import (
     get_document,
@@ -147,3 +154,32 @@ def test_create_takes_at_most_12_queries(member_client, django_assert_max_num_qu
 
     with django_assert_max_num_queries(12 * len(operations)):
         push_operations(member_client, *operations)
+
+
+def test_bulk_take_off_takes_at_most_4_queries_an_item(
+    member, member_client, django_assert_max_num_queries
+):
+    operations = [build_take_off(item_id) for item_id in create_items(member, 20)]
+
+    with django_assert_max_num_queries(4 * len(operations)):
+        push_operations(member_client, *operations)
+
+
+def test_document_matches_the_rows_after_many_operations_in_one_push(business, member_client):
+    photo_ids = [generate_id(), generate_id()]
+    item_id = uuid4()
+    take_off = build_take_off(item_id)
+
+    results = push_operations(
+        member_client,
+        build_create(item_id, ownPrice=1000, photoIds=photo_ids),
+        build_update(item_id, ownPrice=(1000, 900), category=("car", "bag")),
+        build_update(item_id, ownPrice=(900, 800), category=("bag", "car")),
+        build_create(item_id),
+        build_update(item_id, photoIds=(photo_ids, photo_ids[::-1])),
+        take_off,
+        build_relist(item_id, take_off["clientId"]),
+        build_delete(item_id),
+    )
+
+    assert results[-1]["item"] == json.loads(build_item_document(load_record(business.id, item_id)))
