@@ -1,17 +1,14 @@
 """Queues notification mail in the transaction of the change that it reports."""
 
-import logging
 from collections.abc import Iterable
 from typing import NamedTuple
 
 from django.db import transaction
-from kombu.exceptions import OperationalError
 
 from accounts.models import OutboxMail
 from accounts.normalization import collapse_whitespace
 from accounts.tasks import send_due_mail
-
-logger = logging.getLogger(__name__)
+from config.jobs import enqueue_task
 
 
 class Attachment(NamedTuple):
@@ -39,11 +36,5 @@ def queue_mail(
         )
         for recipient in recipients
     )
-    transaction.on_commit(enqueue_delivery)
-
-
-def enqueue_delivery() -> None:
-    try:
-        send_due_mail.apply_async(retry=False)
-    except OperationalError as error:
-        logger.warning("Could not enqueue send_due_mail; beat will run it: %s", error)
+    # Beat also schedules send_due_mail, which covers retries and a Redis outage.
+    transaction.on_commit(lambda: enqueue_task(send_due_mail), robust=True)

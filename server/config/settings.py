@@ -40,7 +40,7 @@ SUPPORT_EMAIL = env.str("SUPPORT_EMAIL")
 REDIS_URL = env.str("REDIS_URL")
 CHANNEL_LAYERS = {
     "default": {
-        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        "BACKEND": "config.channel_layer.NonBlockingChannelLayer",
         "CONFIG": {"hosts": [REDIS_URL]},
     }
 }
