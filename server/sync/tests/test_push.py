@@ -12,6 +12,7 @@ from stock.records import load_record
 from stock.tests.factories import (
     apply_operation,
     build_create,
+    build_delete,
     build_relist,
     build_take_off,
     build_update,
