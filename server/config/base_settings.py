@@ -139,7 +139,7 @@ CELERY_TIMEZONE = TIME_ZONE
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BEAT_SCHEDULE = {
-    "send-due-mail": {"task": "accounts.tasks.send_due_mail", "schedule": timedelta(seconds=30)},
+    "send-due-mail": {"task": "accounts.tasks.send_due_mail", "schedule": timedelta(seconds=15)},
     "delete-expired-records": {
         "task": "accounts.tasks.delete_expired_records",
         "schedule": crontab(minute=0),

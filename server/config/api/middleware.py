@@ -1,8 +1,8 @@
-import gzip
 from collections.abc import Callable
 
 from django.http import HttpRequest, HttpResponse
 from django.utils.cache import patch_vary_headers
+from isal import igzip
 
 from config.api.error_handlers import build_error_response
 from config.api.errors import LengthRequiredError
@@ -10,8 +10,8 @@ from config.api.errors import LengthRequiredError
 RequestHandler = Callable[[HttpRequest], HttpResponse]
 
 MIN_GZIP_BYTES = 1024
-# Sync pages consist mostly of random ids, which higher levels barely shrink.
-GZIP_LEVEL = 1
+# On sync pages, ISA-L's level 2 is both smaller and several times faster than zlib's level 1.
+GZIP_LEVEL = 2
 
 
 def disable_caching(get_response: RequestHandler) -> RequestHandler:
@@ -35,7 +35,7 @@ def compress_json(get_response: RequestHandler) -> RequestHandler:
             and len(response.content) >= MIN_GZIP_BYTES
             and "gzip" in request.META.get("HTTP_ACCEPT_ENCODING", "")
         ):
-            response.content = gzip.compress(response.content, GZIP_LEVEL, mtime=0)
+            response.content = igzip.compress(response.content, GZIP_LEVEL, mtime=0)
             response["Content-Encoding"] = "gzip"
             patch_vary_headers(response, ["Accept-Encoding"])
         return response

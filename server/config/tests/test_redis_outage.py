@@ -20,9 +20,12 @@ def redis_url(request, closed_port):
 
 def test_enqueue_task_reports_failure(redis_url):
     app = Celery(set_as_current=False, broker=redis_url, fixups=[])
-    task = app.task(lambda: None, name="no_op", shared=False)
 
-    assert enqueue_task(task) is False
+    @app.task(shared=False)
+    def run_job():
+        pass
+
+    assert enqueue_task(run_job) is False
 
 
 def test_group_send_logs_failure_in_the_background(redis_url, monkeypatch):
