@@ -1,4 +1,5 @@
 import { PHOTO_SIZE_PX } from '../constants/item';
+import { hasBoxContents } from '../domain/itemFormValues';
 import { calculateRetailPrice } from '../domain/money';
 
 const STATUS_AFTER_RELIST = { offShelf: 'listed', returned: 'offShelf' };
@@ -24,11 +25,11 @@ function resolvePhoto(item, photoId) {
 
 function assignFields(item, { fields: { photoIds, ...fields }, updatedAt }, { marginPct }) {
   const merged = { ...item, ...fields, updatedAt };
-  const hasBoxContents = merged.category === 'bag' || merged.category === 'jewellery';
+  const luxuryDetails = merged.luxuryDetails ?? { boxContents: [] };
   return {
     ...merged,
     carDetails: merged.category === 'car' ? merged.carDetails : null,
-    luxuryDetails: hasBoxContents ? (merged.luxuryDetails ?? { boxContents: [] }) : null,
+    luxuryDetails: hasBoxContents(merged.category) ? luxuryDetails : null,
     photos: photoIds?.map((photoId) => resolvePhoto(item, photoId)) ?? item.photos,
     retailPrice:
       merged.ownPrice === item.ownPrice

@@ -5,7 +5,7 @@ const WITHDRAWING_TYPES = ['takeOffItem', 'deleteItem'];
  * cover photos first. A photo is sendable once the server knows it, unless its item has a queued
  * take-off or delete: the upload would publish that item.
  */
-export function listPendingUploads({ items, operations, localPhotoIds }, confirmed) {
+function listPendingUploads({ items, operations, localPhotoIds }, confirmed) {
   if (localPhotoIds.size === 0) return [];
   const withdrawnItemIds = new Set(
     operations.filter(({ type }) => WITHDRAWING_TYPES.includes(type)).map(({ itemId }) => itemId),
@@ -23,4 +23,17 @@ export function listPendingUploads({ items, operations, localPhotoIds }, confirm
     });
   });
   return [...coverUploads, ...otherUploads];
+}
+
+/** Memoizes `listPendingUploads`, which scans every item. A queue change also changes `items`. */
+export function createPendingUploadsSelector(confirmed) {
+  let lastState = {};
+  let uploads = [];
+  return function selectPendingUploads(state) {
+    if (state.items !== lastState.items || state.localPhotoIds !== lastState.localPhotoIds) {
+      uploads = listPendingUploads(state, confirmed);
+    }
+    lastState = state;
+    return uploads;
+  };
 }

@@ -55,7 +55,7 @@ async function saveResults(store, batch, results, now) {
   return marketplaceEvents;
 }
 
-/** Sends the head of the queue and stores the results. Resolves to `{ marketplaceEvents }`. */
+/** Sends one batch of the queue and stores the results. Resolves to `{ marketplaceEvents }`. */
 export async function pushNextBatch({ apiClient, store, clock }) {
   const batch = selectBatch(store.queue.getOperations());
   const { results } = await apiClient.pushOperations(batch);

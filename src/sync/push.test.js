@@ -104,6 +104,29 @@ describe('batches', () => {
     expect(phone.server.listItems().filter(({ status }) => status === 'listed')).toEqual([]);
   });
 
+  it('never carry a relist without the take-off that follows it', async () => {
+    const offShelfItems = Array.from({ length: 150 }, () => buildItem({ status: 'offShelf' }));
+    const itemIds = offShelfItems.map(({ id }) => id);
+    const phone = await launchOfflinePhone({ items: offShelfItems });
+    await phone.engine.relistItems(itemIds);
+    await phone.engine.takeOffItems(itemIds.slice(1));
+
+    await phone.pushAndLoseReply();
+
+    const listedItems = phone.server.listItems().filter(({ status }) => status === 'listed');
+    expect(listedItems).toMatchObject([{ id: itemIds[0] }]);
+  });
+
+  it('split more than 100 operations of one item', async () => {
+    const phone = await launchOfflinePhone({ items: [item] });
+    const update = { itemId: item.id, fields: { notes: 'Fair' }, previousFields: { notes: '' } };
+    await phone.engine.updateItems(Array(150).fill(update));
+
+    const pushes = await recordPushesOnReconnect(phone);
+
+    expect(pushes.map((batch) => batch.length)).toEqual([100, 50]);
+  });
+
   it('stay under 1 MB of UTF-8 and keep the order', async () => {
     const phone = await launchOfflinePhone({ items });
     const change = { fields: { notes: '车'.repeat(5000) }, previousFields: { notes: '' } };

@@ -12,11 +12,28 @@ export function assertFitsInBatch(operation) {
   }
 }
 
-/** Returns the leading operations that fit in one push. */
-export function selectBatch(operations) {
+function groupByItem(operations) {
+  const operationsByItemId = new Map(operations.map(({ itemId }) => [itemId, []]));
+  operations.forEach((operation) => operationsByItemId.get(operation.itemId).push(operation));
+  return [...operationsByItemId.values()];
+}
+
+function sliceToLimits(operations) {
   let totalLength = 0;
   return operations.slice(0, MAX_OPERATION_COUNT).filter((operation) => {
     totalLength += JSON.stringify(operation).length;
     return totalLength <= MAX_JSON_LENGTH;
   });
+}
+
+/**
+ * Returns the operations of the next push. A push is one transaction, so the operations of an item
+ * go together: a relist sent without the take-off that follows it would put the item on sale.
+ */
+export function selectBatch(queuedOperations) {
+  const operations = groupByItem(queuedOperations).flat();
+  const batch = sliceToLimits(operations);
+  const splitItemId = operations[batch.length]?.itemId;
+  const wholeItemBatch = batch.filter(({ itemId }) => itemId !== splitItemId);
+  return wholeItemBatch.length > 0 ? wholeItemBatch : batch;
 }

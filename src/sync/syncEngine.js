@@ -48,10 +48,9 @@ export async function createSyncEngine({
     onChange: handleStoreChange,
   });
 
-  const context = { apiClient, store, stockState, clock, random };
+  const context = { apiClient, store, stockState, clock, random, canSync };
   const { requestSync, cancelTimer } = createScheduler({
     ...context,
-    canSync,
     shouldPoll: () => isForeground,
     runSync: () =>
       runSync({

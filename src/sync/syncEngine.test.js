@@ -162,6 +162,15 @@ describe('eraseAll', () => {
     expect(otherPhone.getState().items).toEqual([]);
   });
 
+  it('sends nothing for a sync that was requested just before it', async () => {
+    const { phone } = await launchPhoneWithUnsentWork();
+    phone.apiClient.pushOperations.mockClear();
+
+    await Promise.all([phone.engine.syncNow(), phone.engine.eraseAll()]);
+
+    expect(phone.apiClient.pushOperations).not.toHaveBeenCalled();
+  });
+
   it('aborts an upload in progress', async () => {
     const phone = await launchPhone();
     phone.stallUploads();

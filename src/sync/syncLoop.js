@@ -4,9 +4,10 @@ import { pushNextBatch } from './push';
 import { NetworkError } from '../api/errors';
 
 async function exchangeChanges(context) {
-  const { store, stockState, onBusiness, onMarketplaceEvents } = context;
+  const { store, stockState, canSync, onBusiness, onMarketplaceEvents } = context;
   let isComplete = false;
   while (!isComplete) {
+    if (!canSync()) return;
     // The queue is checked before every page, so a take-off never waits for a long download.
     const step = store.queue.getOperations().length > 0 ? pushNextBatch : pullNextPage;
     const { hasMore = true, business, marketplaceEvents } = await step(context);

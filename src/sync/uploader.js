@@ -1,5 +1,5 @@
 import { getRetryDelayMs } from './backoff';
-import { listPendingUploads } from './pendingUploads';
+import { createPendingUploadsSelector } from './pendingUploads';
 
 const MAX_CONCURRENT_UPLOADS = 2;
 const MAX_FAILURE_COUNT = 5;
@@ -27,6 +27,7 @@ export function createUploader({
   canUpload,
   requestSync,
 }) {
+  const selectPendingUploads = createPendingUploadsSelector(store.confirmed);
   let tasks = new Map();
 
   function publishUploads() {
@@ -118,7 +119,7 @@ export function createUploader({
   function refresh() {
     const previousTasks = tasks;
     tasks = new Map();
-    for (const upload of listPendingUploads(stockState.getState(), store.confirmed)) {
+    for (const upload of selectPendingUploads(stockState.getState())) {
       const newTask = { phase: 'ready', progress: 0, failureCount: 0 };
       tasks.set(
         upload.photoId,
