@@ -10,11 +10,15 @@ function describeEvent(item, event) {
 }
 
 /** Returns one sorted line for each time that an operation took effect on the server. */
-export function listServerEffects({ serverState }) {
+export function listServerEffects({ serverState, actions }) {
+  // The delete of a listed item also takes it off the shelf. `deleted` stands for both.
+  const deleteIds = actions
+    .filter(({ operation }) => operation.type === 'deleteItem')
+    .map(({ operation }) => operation.clientId);
   return serverState.items
     .flatMap((item) => [
       ...item.statusEvents
-        .filter(({ actor }) => actor === 'merchant')
+        .filter(({ id, actor }) => actor === 'merchant' && !deleteIds.includes(id))
         .map((event) => describeEvent(item, event)),
       ...item.priceEvents.map(({ to }) => `${item.id} updateItem ${to}`),
       ...(item.notes.match(/\S+/g) ?? []).map((note) => `${item.id} updateItem ${note}`),
@@ -41,13 +45,14 @@ function isRedundantRelist({ type, itemId, clientId, previousEventId }, items) {
 }
 
 /** Returns the lines of `listServerEffects` for the actions that no phone reports as refused. */
-export function listExpectedEffects({ actions, phoneStates, serverState }) {
+export function listExpectedEffects({ actions, phoneStates, serverState, initialItemIds }) {
   const refusedIds = phoneStates.flatMap(({ refusals }) =>
     refusals.map(({ clientId }) => clientId),
   );
   return (
     actions
       .map(({ operation }) => operation)
+      .concat(initialItemIds.map((itemId) => ({ type: 'createItem', itemId })))
       .filter(({ clientId }) => !refusedIds.includes(clientId))
       .filter((operation) => !isRedundantRelist(operation, serverState.items))
       .map(describeOperation)

@@ -2,7 +2,6 @@ import { launchSimulatedPhone } from './simulatedPhone';
 import { STEPS } from './steps';
 import { createDealer } from '../harness/dealerAccounts';
 
-const INITIAL_ITEM_COUNT = 2;
 const MAX_BACKOFF_MS = 60_000;
 
 /** Runs one step. Resolves to the operations that the phone acknowledged or holds afterwards. */
@@ -38,7 +37,7 @@ async function convergePhones(phones) {
  */
 export async function runSchedule(server, { clockOffsetsMs, steps }) {
   const dealer = await createDealer(server);
-  for (let index = 0; index < INITIAL_ITEM_COUNT; index += 1) await dealer.createListedItem();
+  const initialItems = [await dealer.createListedItem(), await dealer.createListedItem()];
   const actionsByClientId = new Map();
   const sales = [];
   const phones = [];
@@ -72,6 +71,7 @@ export async function runSchedule(server, { clockOffsetsMs, steps }) {
     serverState: { items, itemViews },
     // The pick lists are large, and the result of every schedule stays in memory.
     phoneStates: phones.map(({ engine }) => ({ ...engine.getState(), pickLists: null })),
+    initialItemIds: initialItems.map(({ id }) => id),
     actions: [...actionsByClientId.values()],
     sales,
     killCount: phones.reduce((total, { killCount }) => total + killCount, 0),
