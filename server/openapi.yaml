@@ -692,6 +692,93 @@ paths:
               description: Seconds to wait.
               schema:
                 type: integer
+  /exports:
+    post:
+      operationId: requestExport
+      description: Mail the caller the stock book as a CSV attachment.
+      tags:
+      - exports
+      security:
+      - tokenAuth: []
+      responses:
+        '202':
+          description: No response body
+        '401':
+          description: '`not_authenticated`: The Authorization header is missing or
+            invalid.'
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                    enum:
+                    - not_authenticated
+                  detail:
+                    type: string
+                required:
+                - code
+                - detail
+        '403':
+          description: '`business_inactive`: The business is not active.'
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                    enum:
+                    - business_inactive
+                  detail:
+                    type: string
+                required:
+                - code
+                - detail
+        '429':
+          description: '`too_many_attempts`: A rate limit was reached.'
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                    enum:
+                    - too_many_attempts
+                  detail:
+                    type: string
+                required:
+                - code
+                - detail
+          headers:
+            Retry-After:
+              description: Seconds to wait.
+              schema:
+                type: integer
+        '503':
+          description: '`service_unavailable`: The database is busy or unreachable.
+            Retry the request.'
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                    enum:
+                    - service_unavailable
+                  detail:
+                    type: string
+                required:
+                - code
+                - detail
+          headers:
+            Retry-After:
+              description: Seconds to wait.
+              schema:
+                type: integer
   /health:
     get:
       operationId: getHealth
