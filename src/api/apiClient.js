@@ -67,14 +67,14 @@ export function createApiClient({ baseUrl: configuredUrl, token }) {
 
     /**
      * @param {string | null} cursor Null for the first page of a first download.
-     * @returns {Promise<Schemas['PullResponse']>}
+     * @returns {Promise<Schemas['Changes']>}
      */
     pullChanges: (cursor) =>
       sendRequest('GET', '/sync', { params: { since: cursor }, isValidBody: requireKey('cursor') }),
 
     /**
-     * @param {Schemas['Operation'][]} operations
-     * @returns {Promise<Schemas['PushResponse']>}
+     * @param {Schemas['OperationRequest'][]} operations
+     * @returns {Promise<Schemas['PushResults']>}
      */
     pushOperations: (operations) =>
       sendRequest('POST', '/sync', {
@@ -86,7 +86,7 @@ export function createApiClient({ baseUrl: configuredUrl, token }) {
      * @param {string} photoId
      * @param {ArrayBuffer} bytes Not a view: React Native would send the view's whole buffer.
      * @param {{ onProgress?: (fraction: number) => void, signal?: AbortSignal }} [options]
-     * @returns {Promise<Schemas['PhotoUpload']>}
+     * @returns {Promise<Schemas['UploadedPhoto']>}
      */
     uploadPhoto: (photoId, bytes, { onProgress, signal } = {}) =>
       sendWithStallTimeout(

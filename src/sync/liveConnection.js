@@ -1,7 +1,7 @@
 import { getRetryDelayMs } from './backoff';
-import { REQUEST_TIMEOUT_MS } from '../api/httpClient';
 
 const HEARTBEAT_INTERVAL_MS = 25_000;
+const REPLY_TIMEOUT_MS = 15_000;
 
 /**
  * Keeps the /live socket open while enabled, and calls `onChange` whenever there may be something
@@ -20,7 +20,7 @@ export function createLiveConnection({ apiClient, clock, random, onChange }) {
   }
 
   function connect() {
-    setTimer(handleClose, REQUEST_TIMEOUT_MS);
+    setTimer(handleClose, REPLY_TIMEOUT_MS);
     socket = apiClient.openLiveSocket({ onMessage: handleMessage, onClose: handleClose });
   }
 
@@ -32,7 +32,7 @@ export function createLiveConnection({ apiClient, clock, random, onChange }) {
   }
 
   function sendPing() {
-    setTimer(handleClose, REQUEST_TIMEOUT_MS);
+    setTimer(handleClose, REPLY_TIMEOUT_MS);
     socket.send({ type: 'ping' });
   }
 
