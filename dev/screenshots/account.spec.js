@@ -3,7 +3,7 @@ import { fillApplication, getWrongCode, requestCode } from '../../e2e/support/ac
 import { answerDialog, getButton, getText } from '../../e2e/support/locators';
 
 const NEW_EMAIL = 'owner@tampines-auto.example';
-const INVITED_EMAIL = 'sales@harbour.example';
+const INVITED_EMAIL = 'buyer@harbour.example';
 const RATE_LIMIT_RESPONSE = {
   status: 429,
   headers: { 'Retry-After': '900', 'Access-Control-Expose-Headers': 'Retry-After' },
