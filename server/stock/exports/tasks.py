@@ -1,3 +1,6 @@
+from io import BytesIO
+from zipfile import ZIP_DEFLATED, ZipFile
+
 from celery import shared_task
 from django.db import OperationalError
 from django.utils import timezone
@@ -5,6 +8,9 @@ from django.utils import timezone
 from accounts.mail import Attachment, queue_mail
 from accounts.models import Member
 from stock.exports.stock_book import build_stock_book
+
+# Base64 adds a third, and mail providers commonly refuse a message above 25 MB.
+MAX_UNCOMPRESSED_BYTES = 17_000_000
 
 
 @shared_task(acks_late=True, autoretry_for=(OperationalError,), retry_backoff=10)
@@ -22,9 +28,16 @@ def mail_stock_book(member_id: str) -> None:
             "\n\nText that a spreadsheet would change, such as the reference 00123, starts with "
             "an apostrophe.\n"
         ),
-        attachment=Attachment(
-            filename=f"stock-book-{now:%Y-%m-%d}.csv",
-            content=build_stock_book(member.business),
-            media_type="text/csv",
+        attachment=_build_attachment(
+            f"stock-book-{now:%Y-%m-%d}", build_stock_book(member.business)
         ),
     )
+
+
+def _build_attachment(file_stem: str, csv_content: bytes) -> Attachment:
+    if len(csv_content) <= MAX_UNCOMPRESSED_BYTES:
+        return Attachment(f"{file_stem}.csv", csv_content, "text/csv")
+    zip_content = BytesIO()
+    with ZipFile(zip_content, "w", ZIP_DEFLATED) as archive:
+        archive.writestr(f"{file_stem}.csv", csv_content)
+    return Attachment(f"{file_stem}.zip", zip_content.getvalue(), "application/zip")

@@ -1,5 +1,7 @@
 from datetime import timedelta
+from io import BytesIO
 from unittest.mock import patch
+from zipfile import ZipFile
 
 import pytest
 from kombu.exceptions import OperationalError
@@ -42,6 +44,15 @@ def test_attachment_is_named_after_the_singapore_date(member_client, time_machin
     member_client.post("/exports")
 
     assert OutboxMail.objects.get().attachment_filename == "stock-book-2026-03-02.csv"
+
+
+def test_oversized_stock_book_is_zipped(business, member_client, monkeypatch):
+    monkeypatch.setattr("stock.exports.tasks.MAX_UNCOMPRESSED_BYTES", 1)
+
+    member_client.post("/exports")
+
+    archive = ZipFile(BytesIO(OutboxMail.objects.get().attachment_content))
+    assert [archive.read(name) for name in archive.namelist()] == [build_stock_book(business)]
 
 
 def test_export_reaches_the_outbox_while_the_broker_is_down(member, member_client):
