@@ -7,6 +7,8 @@ const path = require('node:path');
 const { LOOPBACK_ADDRESS } = require('../harness/ports');
 const { waitUntil } = require('../harness/waitUntil');
 
+const RESTART_DELAY_MS = 2000;
+
 async function probeListener(port) {
   const socket = net.connect(port, LOOPBACK_ADDRESS);
   await once(socket, 'connect');
@@ -15,31 +17,45 @@ async function probeListener(port) {
 }
 
 /**
- * A child process that can be stopped and started again. `command` is the executable followed by
- * its arguments. `start` resolves once the process listens on `port`, if it has one.
+ * A child process that is restarted if it exits, as by `Restart=always` in the systemd units.
+ * `command` is the executable followed by its arguments. `start` resolves once the process listens
+ * on `port`, if it has one.
  */
 function createManagedProcess({ command, port, spawnOptions, logPath }) {
   let child = null;
+  let restartTimer = null;
 
   const isRunning = () => child?.exitCode === null && child.signalCode === null;
   const readLog = () => fs.readFileSync(logPath, 'utf8');
 
-  async function start() {
-    if (isRunning()) return;
-    fs.mkdirSync(path.dirname(logPath), { recursive: true });
+  function spawnChild() {
     const logFile = fs.openSync(logPath, 'a');
     const stdio = ['ignore', logFile, logFile];
     child = spawn(command[0], command.slice(1), { ...spawnOptions, stdio });
+    child.once('exit', scheduleRestart);
     fs.closeSync(logFile);
+  }
+
+  function scheduleRestart() {
+    restartTimer = setTimeout(spawnChild, RESTART_DELAY_MS);
+  }
+
+  async function start() {
+    if (child) return;
+    fs.mkdirSync(path.dirname(logPath), { recursive: true });
+    spawnChild();
     await once(child, 'spawn');
     if (port) await waitUntil(`port ${port} is open`, () => !isRunning() || probeListener(port));
     if (!isRunning()) throw new Error(`${command[0]} exited during start-up:\n${readLog()}`);
   }
 
   async function stop() {
-    if (!isRunning()) return;
-    child.kill('SIGTERM');
-    await once(child, 'exit');
+    clearTimeout(restartTimer);
+    if (isRunning()) {
+      child.off('exit', scheduleRestart).kill('SIGTERM');
+      await once(child, 'exit');
+    }
+    child = null;
   }
 
   return { start, stop, readLog, getPid: () => child.pid };

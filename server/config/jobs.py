@@ -2,6 +2,7 @@ import logging
 from typing import Any
 
 from celery import Task
+from kombu import Producer
 from kombu.exceptions import OperationalError
 
 logger = logging.getLogger(__name__)
@@ -14,7 +15,7 @@ def enqueue_task(task: "Task[..., Any]", *args: Any) -> bool:
     """Try once to enqueue `task`, and return whether the broker accepted it."""
     try:
         with task.app.connection_for_write(transport_options=FAIL_FAST_OPTIONS) as connection:
-            task.apply_async(args, connection=connection, retry=False)
+            task.apply_async(args, producer=Producer(connection), retry=False)
     except OperationalError as error:
         logger.warning("Could not enqueue %s: %s", task.name, error)
         return False

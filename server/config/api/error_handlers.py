@@ -19,6 +19,8 @@ API_ERRORS_BY_EXCEPTION_CLASS: dict[type[Exception], type[errors.ApiError]] = {
     exceptions.NotAuthenticated: errors.NotAuthenticatedError,
     exceptions.AuthenticationFailed: errors.NotAuthenticatedError,
     Http404: errors.NotFoundError,
+    # JSON that is nested too deeply, either to parse or to validate.
+    RecursionError: errors.MalformedRequestError,
     # Lock timeouts, deadlocks, pool timeouts and lost connections: all are safe to retry.
     OperationalError: errors.ServiceUnavailableError,
 }

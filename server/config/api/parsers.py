@@ -31,5 +31,5 @@ class JsonParser(BaseParser):
         try:
             # Not orjson, which rejects the whole body for a lone surrogate in one operation.
             return json.loads(body, parse_constant=strict_constant)
-        except (ValueError, RecursionError) as error:
+        except ValueError as error:
             raise MalformedRequestError(f"The request body is not valid JSON: {error}") from error
