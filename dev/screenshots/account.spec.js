@@ -1,6 +1,7 @@
 import { NARROW_VIEWPORT, test } from './fixtures';
 import { fillApplication, getWrongCode, requestCode } from '../../e2e/support/accountSteps';
-import { answerDialog, getButton, getText } from '../../e2e/support/locators';
+import { getButton, getText } from '../../e2e/support/locators';
+import { createDealer } from '../harness/dealerAccounts';
 
 const NEW_EMAIL = 'owner@tampines-auto.example';
 const INVITED_EMAIL = 'buyer@harbour.example';
@@ -10,17 +11,15 @@ const RATE_LIMIT_RESPONSE = {
   json: { code: 'too_many_attempts' },
 };
 
+// These screens show no stock, so they skip the seeding of the demo.
+test.use({ server: ({ sharedServer }, provide) => provide(sharedServer) });
+
 /** Holds the next request to `url`. Resolves to a function that resolves to its route. */
 async function holdRequest(page, url) {
   let resolveRoute;
   const routePromise = new Promise((resolve) => (resolveRoute = resolve));
   await page.route(url, (route) => resolveRoute(route), { times: 1 });
   return () => routePromise;
-}
-
-async function signOut(page) {
-  await getButton(page, 'Sign out').click();
-  await answerDialog(page, 'Sign Out');
 }
 
 test('sign-in and application', async ({ page, context, request, server, captureScreen }) => {
@@ -71,8 +70,16 @@ test('sign-in and application', async ({ page, context, request, server, capture
   await captureScreen('apply-new-code');
 });
 
-test('account status', async ({ page, context, dealer, signIn, captureScreen }) => {
-  await signIn('owner@pending.example');
+test('pending and rejected', async ({
+  page,
+  context,
+  server,
+  marketplace,
+  signIn,
+  captureScreen,
+}) => {
+  const applicant = await createDealer(server, { name: 'Ubi Auto Traders', isPending: true });
+  await signIn(applicant.email);
   await getText(page, 'Awaiting approval').waitFor();
   await captureScreen('awaiting-approval');
   const getBusinessRoute = await holdRequest(page, '**/business');
@@ -86,13 +93,15 @@ test('account status', async ({ page, context, dealer, signIn, captureScreen }) 
   await page.getByText('Can’t reach the server').waitFor();
   await captureScreen('awaiting-approval-offline');
   await context.setOffline(false);
-  await signOut(page);
 
-  await signIn('owner@rejected.example');
+  await marketplace.updateBusiness(applicant.business.id, { status: 'rejected' });
+  await getButton(page, 'Refresh').click();
   await getText(page, 'Application not approved').waitFor();
   await captureScreen('rejected');
-  await signOut(page);
+});
 
+test('invitation', async ({ page, server, signIn, captureScreen }) => {
+  const dealer = await createDealer(server, { name: 'Harbour Motors & Luxury' });
   await dealer.sendRequest('POST', '/members', { email: INVITED_EMAIL });
   await signIn(INVITED_EMAIL);
   await getButton(page, 'Join').waitFor();
@@ -112,14 +121,15 @@ for (const [variant, options] of Object.entries(VARIANTS)) {
 
     // The locators use no text, so that they work in either language.
     test('from sign-in to Awaiting Approval', async ({ page, server, captureScreen }) => {
+      const email = `owner@${variant}-auto.example`;
       const textFields = page.getByRole('textbox');
-      await textFields.fill(NEW_EMAIL);
+      await textFields.fill(email);
       await captureScreen(`sign-in-${variant}`);
       await textFields.press('Enter');
-      await page.getByText(NEW_EMAIL).waitFor();
+      await page.getByText(email).waitFor();
       await captureScreen(`code-${variant}`);
 
-      await textFields.fill(await server.mailbox.getSignInCode(NEW_EMAIL));
+      await textFields.fill(await server.mailbox.getSignInCode(email));
       await page.getByRole('checkbox').first().click();
       await textFields.first().fill('Tampines Auto');
       await textFields.last().fill('202612345K');

@@ -4,10 +4,10 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { FormField, getControlStyle } from '../../components/FormField';
-import { spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { CODE_LENGTH, parseCode } from '../../domain/accountInput';
 
-/** A box for each digit, under one invisible input, so that autofill and paste fill them all. */
+/** A box for each digit, drawn over one input, so that autofill and paste fill them all. */
 export function CodeField({ code, error, onChangeCode, onSubmitEditing }) {
   const { t } = useTranslation('auth');
   const [isFocused, setIsFocused] = useState(false);
@@ -16,16 +16,6 @@ export function CodeField({ code, error, onChangeCode, onSubmitEditing }) {
   return (
     <FormField error={error}>
       <View>
-        <View aria-hidden style={styles.boxes}>
-          {Array.from({ length: CODE_LENGTH }, (_, index) => (
-            <DigitBox
-              key={index}
-              digit={code[index]}
-              isFocused={isFocused && index === caretIndex}
-              hasError={Boolean(error)}
-            />
-          ))}
-        </View>
         <TextInput
           aria-label={t('code.label')}
           value={code}
@@ -37,8 +27,18 @@ export function CodeField({ code, error, onChangeCode, onSubmitEditing }) {
           onSubmitEditing={onSubmitEditing}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[StyleSheet.absoluteFill, styles.input]}
+          style={StyleSheet.absoluteFill}
         />
+        <View aria-hidden style={styles.boxes}>
+          {Array.from({ length: CODE_LENGTH }, (_, index) => (
+            <DigitBox
+              key={index}
+              digit={code[index]}
+              isFocused={isFocused && index === caretIndex}
+              hasError={Boolean(error)}
+            />
+          ))}
+        </View>
       </View>
     </FormField>
   );
@@ -55,8 +55,11 @@ function DigitBox({ digit, isFocused, hasError }) {
 }
 
 const styles = StyleSheet.create({
-  boxes: { flexDirection: 'row', gap: spacing.sm },
+  boxes: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    backgroundColor: colors.card,
+    pointerEvents: 'none',
+  },
   box: { flex: 1, minHeight: 56, justifyContent: 'center', paddingHorizontal: 0 },
-  // iOS sends no touches to a view whose opacity is below 0.01.
-  input: { opacity: 0.015 },
 });
