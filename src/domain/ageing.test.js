@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createAgeClassifier, getDaysInStock, isAged } from './ageing';
 import { DAY_MS } from './calendar';

@@ -40,7 +40,7 @@ function createStatusPredicate(status, now) {
 
 function createAgeBandPredicate(ageBand, now) {
   const getAgeBand = createAgeClassifier(now);
-  return (item) => isHeld(item) && getAgeBand(item) === ageBand;
+  return (item) => getAgeBand(item) === ageBand && isHeld(item);
 }
 
 function createAlertPredicate(alert, { now, weekViewCounts }) {
@@ -55,11 +55,12 @@ function createAlertPredicate(alert, { now, weekViewCounts }) {
 
 /** `context` is `{ now, weekViewCounts }`; the latter maps an item id to this week's views. */
 export function filterItems(items, { status, categories, ageBand, alert }, context) {
+  // The most selective criterion comes first, which shortens the later passes.
   const predicates = [
-    status !== 'all' && createStatusPredicate(status, context.now),
-    categories.length > 0 && ((item) => categories.includes(item.category)),
-    ageBand && createAgeBandPredicate(ageBand, context.now),
     alert && createAlertPredicate(alert, context),
+    ageBand && createAgeBandPredicate(ageBand, context.now),
+    categories.length > 0 && ((item) => categories.includes(item.category)),
+    status !== 'all' && createStatusPredicate(status, context.now),
   ];
   return predicates.filter(Boolean).reduce((matches, isMatch) => matches.filter(isMatch), items);
 }

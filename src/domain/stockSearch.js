@@ -1,4 +1,5 @@
-import { normalizeSearchText, removeSeparators } from './searchText';
+import { getItemName } from './itemName';
+import { foldText, removeSeparators } from './searchText';
 
 // Survives normalization, so that no term matches across two fields.
 const FIELD_DELIMITER = '\u001f';
@@ -10,8 +11,8 @@ const searchEntries = new WeakMap();
 function getSearchEntry(item) {
   let entry = searchEntries.get(item);
   if (!entry) {
-    const fields = [`${item.brand} ${item.model}`, item.stockReference, item.notes];
-    const text = normalizeSearchText(fields.join(FIELD_DELIMITER));
+    const fields = [getItemName(item), item.stockReference, item.notes];
+    const text = foldText(fields.join(FIELD_DELIMITER));
     entry = { text, compactText: removeSeparators(text) };
     searchEntries.set(item, entry);
   }
@@ -30,6 +31,6 @@ function createTermPredicate(term) {
 
 /** Returns the items whose brand, model, stock reference and notes contain every term of `query`. */
 export function searchItems(items, query) {
-  const terms = normalizeSearchText(query).split(' ').filter(Boolean);
+  const terms = foldText(query).split(/\s+/).filter(Boolean);
   return terms.reduce((matches, term) => matches.filter(createTermPredicate(term)), items);
 }

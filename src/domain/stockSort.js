@@ -1,48 +1,54 @@
-/** The orders that apply to every category. Cars can also be sorted by 'earliestCoeExpiry'. */
+const ASCENDING = 1;
+const DESCENDING = -1;
+
+// UTC timestamps and dates sort as strings.
+const SORT_DEFINITIONS = {
+  oldest: { getKey: (item) => item.createdAt, direction: ASCENDING },
+  newest: { getKey: (item) => item.createdAt, direction: DESCENDING },
+  highestPrice: { getKey: (item) => item.ownPrice, direction: DESCENDING },
+  lowestPrice: { getKey: (item) => item.ownPrice, direction: ASCENDING },
+  mostViewed: { getKey: (item, viewCounts) => viewCounts.get(item.id) ?? 0, direction: DESCENDING },
+  earliestCoeExpiry: { getKey: (item) => item.carDetails.coeExpiry, direction: ASCENDING },
+};
+
+/** The orders that apply to items of every category. */
 export const SORT_ORDERS = ['oldest', 'newest', 'highestPrice', 'lowestPrice', 'mostViewed'];
 export const DEFAULT_SORT_ORDER = 'oldest';
 
-// UTC timestamps sort as strings. The id breaks ties, so that rows never swap after a sync.
-function compareByCreation(first, second) {
-  if (first.createdAt === second.createdAt) {
-    return first.id < second.id ? -1 : 1;
-  }
-  return first.createdAt < second.createdAt ? -1 : 1;
+/** Reads each key once, instead of in every comparison. */
+function createEntries(items, sortOrder, weekViewCounts) {
+  const { getKey } = SORT_DEFINITIONS[sortOrder];
+  return items.map((item) => ({
+    item,
+    key: getKey(item, weekViewCounts),
+    createdAt: item.createdAt,
+  }));
 }
 
-function compareByCoeExpiry(first, second) {
-  if (first.carDetails.coeExpiry === second.carDetails.coeExpiry) {
-    return compareByCreation(first, second);
-  }
-  return first.carDetails.coeExpiry < second.carDetails.coeExpiry ? -1 : 1;
-}
-
-function createComparator(sortOrder, weekViewCounts) {
-  const comparators = {
-    oldest: compareByCreation,
-    newest: (first, second) => compareByCreation(second, first),
-    highestPrice: (first, second) =>
-      second.ownPrice - first.ownPrice || compareByCreation(first, second),
-    lowestPrice: (first, second) =>
-      first.ownPrice - second.ownPrice || compareByCreation(first, second),
-    mostViewed: (first, second) =>
-      (weekViewCounts.get(second.id) ?? 0) - (weekViewCounts.get(first.id) ?? 0) ||
-      compareByCreation(first, second),
-    earliestCoeExpiry: compareByCoeExpiry,
+/** Age and then the id break ties, so that rows never swap after a sync. */
+function createEntryComparator(sortOrder) {
+  const { direction } = SORT_DEFINITIONS[sortOrder];
+  return (first, second) => {
+    if (first.key !== second.key) return first.key < second.key ? -direction : direction;
+    if (first.createdAt !== second.createdAt) return first.createdAt < second.createdAt ? -1 : 1;
+    return first.item.id < second.item.id ? -1 : 1;
   };
-  return comparators[sortOrder];
 }
 
 /** Returns a sorted copy of `items`. `weekViewCounts` maps an item id to this week's views. */
 export function sortItems(items, sortOrder, weekViewCounts) {
-  return items.slice().sort(createComparator(sortOrder, weekViewCounts));
+  return createEntries(items, sortOrder, weekViewCounts)
+    .sort(createEntryComparator(sortOrder))
+    .map((entry) => entry.item);
 }
 
 /** Returns the first `limit` results of `sortItems`, in linear time. */
 export function selectTopItems(items, sortOrder, weekViewCounts, limit) {
-  const compareItems = createComparator(sortOrder, weekViewCounts);
-  return items.reduce((topItems, item) => {
-    const isTopItem = topItems.length < limit || compareItems(item, topItems[limit - 1]) < 0;
-    return isTopItem ? [...topItems, item].sort(compareItems).slice(0, limit) : topItems;
-  }, []);
+  const compareEntries = createEntryComparator(sortOrder);
+  return createEntries(items, sortOrder, weekViewCounts)
+    .reduce((topEntries, entry) => {
+      const isTop = topEntries.length < limit || compareEntries(entry, topEntries[limit - 1]) < 0;
+      return isTop ? [...topEntries, entry].sort(compareEntries).slice(0, limit) : topEntries;
+    }, [])
+    .map((entry) => entry.item);
 }
