@@ -28,26 +28,29 @@ function Bars({ ageBands, width }) {
   }));
 
   return (
-    <BarChart
-      data={bars}
-      maxValue={Math.max(1, ...bars.map((bar) => bar.value))}
-      width={width}
-      height={MAX_BAR_HEIGHT}
-      minHeight={MIN_BAR_HEIGHT}
-      yAxisExtraHeight={COUNT_LABEL_HEIGHT}
-      barWidth={BAR_WIDTH}
-      spacing={barSpacing}
-      initialSpacing={barSpacing / 2}
-      endSpacing={0}
-      barBorderTopLeftRadius={radii.sm}
-      barBorderTopRightRadius={radii.sm}
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-      xAxisThickness={0}
-      hideAxesAndRules
-      disableScroll
-      disablePress
-    />
+    // A margin centres the bars: how often initialSpacing applies depends on the layout engine.
+    <View style={{ marginLeft: barSpacing / 2 }}>
+      <BarChart
+        data={bars}
+        maxValue={Math.max(1, ...bars.map((bar) => bar.value))}
+        width={width}
+        height={MAX_BAR_HEIGHT}
+        minHeight={MIN_BAR_HEIGHT}
+        yAxisExtraHeight={COUNT_LABEL_HEIGHT}
+        barWidth={BAR_WIDTH}
+        spacing={barSpacing}
+        initialSpacing={0}
+        endSpacing={0}
+        barBorderTopLeftRadius={radii.sm}
+        barBorderTopRightRadius={radii.sm}
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        xAxisThickness={0}
+        hideAxesAndRules
+        disableScroll
+        disablePress
+      />
+    </View>
   );
 }
 
@@ -111,7 +114,7 @@ const styles = StyleSheet.create({
   column: {
     flex: 1,
     gap: 2,
-    paddingTop: COUNT_LABEL_HEIGHT + MAX_BAR_HEIGHT + spacing.xs,
+    paddingTop: COUNT_LABEL_HEIGHT + MAX_BAR_HEIGHT + spacing.sm,
     paddingBottom: spacing.xs,
     borderRadius: radii.sm,
   },

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { spacing } from '../../constants/theme';
@@ -17,9 +17,6 @@ const QUICK_OPTIONS = [
   { criterion: 'status', value: 'all' },
 ];
 
-// No two criteria share a value.
-const includesOption = (options, option) => options.some(({ value }) => value === option.value);
-
 /** The chip of one filter `option`. Pressing it while it is selected removes the option. */
 export function FilterChip({ option, filter, onChange, ...chipProps }) {
   const { t } = useTranslation('stock');
@@ -34,18 +31,18 @@ export function FilterChip({ option, filter, onChange, ...chipProps }) {
   );
 }
 
-/** The common options, preceded by any other applied option, so the whole filter is visible. */
+/** The applied options, then the common ones. The row returns to its start on every change. */
 export function FilterChips({ filter, onChange }) {
   const scrollViewRef = useRef(null);
-  const { width: windowWidth } = useWindowDimensions();
   const appliedOptions = listAppliedOptions(filter);
-  const otherOptions = appliedOptions.filter((option) => !includesOption(QUICK_OPTIONS, option));
+  // No two criteria share a value.
+  const otherOptions = QUICK_OPTIONS.filter((option) =>
+    appliedOptions.every(({ value }) => value !== option.value),
+  );
 
-  // A chip gains its remove icon when it is applied, so it reports a new layout at that moment.
-  function revealAppliedChip(option, { x, width }) {
-    if (!includesOption(appliedOptions, option)) return;
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, x + width + spacing.xxl - windowWidth) });
-  }
+  useEffect(() => {
+    scrollViewRef.current.scrollTo({ x: 0 });
+  }, [filter]);
 
   return (
     <ScrollView
@@ -57,14 +54,13 @@ export function FilterChips({ filter, onChange }) {
       style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
-      {[...otherOptions, ...QUICK_OPTIONS].map((option) => (
+      {[...appliedOptions, ...otherOptions].map((option) => (
         <FilterChip
           key={option.value}
           option={option}
           filter={filter}
           onChange={onChange}
-          TrailingIcon={includesOption(appliedOptions, option) ? X : undefined}
-          onLayout={(event) => revealAppliedChip(option, event.nativeEvent.layout)}
+          TrailingIcon={appliedOptions.includes(option) ? X : undefined}
         />
       ))}
     </ScrollView>

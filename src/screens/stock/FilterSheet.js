@@ -63,7 +63,7 @@ export function FilterSheet({ filter, matchCount, onChange, onClose }) {
 
 const styles = StyleSheet.create({
   group: { gap: 2 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   buttons: { flexDirection: 'row', gap: spacing.md },
   showButton: { flex: 1 },
 });

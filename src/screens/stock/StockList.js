@@ -11,17 +11,10 @@ import { getDaysInStock, isAged } from '../../domain/ageing';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useShelfActions } from '../../hooks/useShelfActions';
 
-const PHOTO_SIZE = 92;
-const COMPACT_PHOTO_SIZE = 64;
-const COMPACT_WIDTH_LIMIT = 360;
+// On a narrow phone, or with large text, rows give more of their width to the text.
+const COMPACT_WIDTH_LIMIT = 370;
 
 const getItemKey = (item) => item.id;
-
-/** A smaller photo leaves room for the text on a narrow phone, or with large text. */
-function usePhotoSize() {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < COMPACT_WIDTH_LIMIT ? COMPACT_PHOTO_SIZE : PHOTO_SIZE;
-}
 
 /** The rows' callbacks, in one object that keeps its identity. */
 function useRowActions(toggleSelectedItem, setSwipedItem) {
@@ -51,7 +44,7 @@ export function StockList({ query, selection, now, weekViewCounts }) {
   const [swipedItem, setSwipedItem] = useState(null);
   const actions = useRowActions(selection.toggleItem, setSwipedItem);
   const refreshControl = usePullToRefresh();
-  const photoSize = usePhotoSize();
+  const { width, fontScale } = useWindowDimensions();
 
   useScrollToTop(listRef);
   useEffect(() => {
@@ -65,7 +58,7 @@ export function StockList({ query, selection, now, weekViewCounts }) {
       dayCount={getDaysInStock(item, item.status === 'sold' ? Date.parse(item.soldAt) : now)}
       isAged={isAged(item, now)}
       viewCount={weekViewCounts.get(item.id) ?? 0}
-      photoSize={photoSize}
+      isCompact={width / fontScale < COMPACT_WIDTH_LIMIT}
       isSelecting={selection.isActive}
       isSelected={selection.isActive && selection.selectedIds.has(item.id)}
       isSwiped={item === swipedItem}

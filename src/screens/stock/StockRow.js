@@ -11,6 +11,9 @@ import { ItemPhoto } from '../../components/ItemPhoto';
 import { colors, radii, shadows, spacing } from '../../constants/theme';
 import { canRelist, canTakeOff } from '../../domain/itemStatus';
 
+const PHOTO_SIZE = 92;
+const COMPACT_PHOTO_SIZE = 68;
+
 function getShelfAction(item, actions, t) {
   if (canTakeOff(item)) {
     const onPress = () => actions.takeOffItem(item.id);
@@ -34,7 +37,7 @@ function SelectionMark({ isSelected }) {
 /** Every prop is a primitive or keeps its identity, so a change to one item renders one row. */
 export const StockRow = memo(function StockRow({
   item,
-  photoSize,
+  isCompact,
   isSelecting,
   isSelected,
   isSwiped,
@@ -71,9 +74,12 @@ export const StockRow = memo(function StockRow({
           pressed && styles.pressed,
         ]}
       >
-        <ItemPhoto photo={item.photos[0]} thumbnailSize={photoSize} />
+        <ItemPhoto
+          photo={item.photos[0]}
+          thumbnailSize={isCompact ? COMPACT_PHOTO_SIZE : PHOTO_SIZE}
+        />
         {isSelecting && <SelectionMark isSelected={isSelected} />}
-        <StockRowContent item={item} {...contentProps} />
+        <StockRowContent item={item} isCompact={isCompact} {...contentProps} />
       </Pressable>
     </SwipeableRow>
   );

@@ -34,13 +34,18 @@ export function StockRowContent({ item, currency, dayCount, isAged, viewCount })
         </AppText>
         <StatusChip item={item} />
       </View>
-      <View style={styles.line}>
+      <View style={[styles.line, !isCompact && styles.singleLine]}>
         {item.stockReference !== '' && (
           <AppText variant="caption" weight="medium" numberOfLines={1} style={styles.reference}>
             {item.stockReference}
           </AppText>
         )}
-        <AppText variant="caption" color={colors.textSecondary} numberOfLines={1}>
+        <AppText
+          variant="caption"
+          color={colors.textSecondary}
+          numberOfLines={1}
+          style={styles.summary}
+        >
           {formatItemSummary(item, t, formatters)}
         </AppText>
       </View>
@@ -69,7 +74,11 @@ const styles = StyleSheet.create({
   titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
   title: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6, rowGap: 2 },
+  singleLine: { flexWrap: 'nowrap' },
+  summary: { flexShrink: 1 },
   reference: {
+    maxWidth: '100%',
+    flexShrink: 0,
     paddingHorizontal: spacing.xs,
     borderRadius: spacing.xs,
     backgroundColor: colors.border,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { AddItemButton } from './AddItemButton';
 import { FilterChips } from './FilterChips';
@@ -14,18 +14,15 @@ import { SkippedItemsNotice } from './SkippedItemsNotice';
 import { SortSheet } from './SortSheet';
 import { StockHeader } from './StockHeader';
 import { StockList } from './StockList';
+import { StockSkeleton } from './StockSkeleton';
 import { useSelection } from './useSelection';
 import { useStockQuery } from './useStockQuery';
 import { SyncBanner } from '../../components/notices/SyncBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Skeleton } from '../../components/Skeleton';
-import { radii } from '../../constants/theme';
 import { useStockState } from '../../context/StockContext';
 import { useNow } from '../../hooks/useNow';
 import { useWeekViewCounts } from '../../hooks/useWeekViews';
-
-const SKELETON_ROW_COUNT = 6;
 
 function StockPlaceholder() {
   const { t } = useTranslation();
@@ -39,9 +36,7 @@ function StockPlaceholder() {
         <NoStockState />
       ) : (
         <FirstDownloadState>
-          {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-            <Skeleton key={index} style={styles.skeletonRow} />
-          ))}
+          <StockSkeleton />
         </FirstDownloadState>
       )}
     </RefreshableScreen>
@@ -118,7 +113,3 @@ export function StockScreen({ navigation, route }) {
   const hasItems = useStockState((state) => state.items.length > 0);
   return hasItems ? <StockBrowser navigation={navigation} route={route} /> : <StockPlaceholder />;
 }
-
-const styles = StyleSheet.create({
-  skeletonRow: { height: 112, borderRadius: radii.md },
-});
