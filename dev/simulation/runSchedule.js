@@ -1,5 +1,5 @@
 import { launchSimulatedPhone } from './simulatedPhone';
-import { STEPS } from './steps';
+import { sellItem, STEPS } from './steps';
 import { createDealer } from '../harness/dealerAccounts';
 
 const MAX_BACKOFF_MS = 60_000;
@@ -67,6 +67,9 @@ export async function runSchedule(server, { clockOffsetsMs, steps }) {
   await convergePhones(phones);
 
   const { items, itemViews } = await dealer.sendRequest('GET', '/sync');
+  // Trying to buy everything exposes any item that is still on sale by mistake.
+  for (const item of items) await sellItem(item, { server, sales, stepIndex: stepIndex + 1 });
+
   return {
     serverState: { items, itemViews },
     // The pick lists are large, and the result of every schedule stays in memory.

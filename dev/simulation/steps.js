@@ -51,7 +51,7 @@ async function takeOffItems(phone, items) {
   return phone.undoableTakeOffs;
 }
 
-async function sellItem(item, { server, sales, stepIndex }) {
+export async function sellItem(item, { server, sales, stepIndex }) {
   try {
     sales.push({ itemId: item.id, stepIndex, orderId: await server.marketplace.recordSale(item) });
   } catch (error) {
