@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 
 import { createDealer } from '../../dev/harness/dealerAccounts';
 import { servePreview } from '../../dev/harness/preview';
+import { signInThroughScreens } from '../../dev/harness/signInScreens';
 import { startTestServer } from '../../dev/harness/testServer';
 
 export { expect };
@@ -42,12 +43,5 @@ export const test = base.extend({
 
   /** `signIn(email)` signs in through the screens, with the mailed code. */
   signIn: ({ page, server }, provide) =>
-    provide(async (email) => {
-      await page.getByLabel('Work e-mail').fill(email);
-      await page.getByRole('button', { name: 'Send Code' }).click();
-      const codeField = page.getByLabel('6-digit code');
-      await codeField.waitFor();
-      await codeField.fill(await server.mailbox.getSignInCode(email));
-      await codeField.waitFor({ state: 'hidden' });
-    }),
+    provide((email) => signInThroughScreens(page, server, email)),
 });

@@ -5,8 +5,8 @@ import Toast from 'react-native-toast-message';
 import { AppText } from './AppText';
 import { colors, radii, shadows, sizes, spacing } from '../constants/theme';
 
-// Clears the tab bar and a screen's footer.
-const BOTTOM_OFFSET = 88;
+// Clears the tab bar and the buttons of a screen's footer.
+const BOTTOM_OFFSET = 72;
 
 function ToastMessage({ message, Icon, action }) {
   function handleActionPress() {

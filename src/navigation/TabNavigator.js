@@ -36,7 +36,7 @@ export function TabNavigator() {
         headerShown: false,
         tabBarActiveTintColor: colors.brand,
         tabBarInactiveTintColor: colors.textMuted,
-        tabBarLabelStyle: typography.caption,
+        tabBarLabelStyle: { ...typography.caption, fontFamily: 'System' },
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
