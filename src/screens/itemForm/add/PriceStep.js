@@ -14,6 +14,8 @@ export function PriceStep({ form, onBack, onSave }) {
   const { t } = useTranslation('itemForm');
   const formatters = useFormatters();
   const { fields } = form;
+  const summary = formatItemSummary(fields, t, formatters);
+  const condition = t(`common:condition.${fields.condition}`);
 
   return (
     <FormScreen
@@ -23,7 +25,7 @@ export function PriceStep({ form, onBack, onSave }) {
       <DraftCard
         coverPhotoId={fields.photoIds[0]}
         title={getItemName(fields)}
-        summary={formatItemSummary(fields, t, formatters)}
+        summary={fields.carDetails ? `${summary} · ${condition}` : summary}
       />
       <Card>
         <OwnPriceField form={form} autoFocus />

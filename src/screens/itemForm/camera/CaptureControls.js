@@ -21,6 +21,7 @@ export function CaptureControls({ editor, isCameraReady, onCapture }) {
         label={t('camera.library')}
         disabled={isBusy || isFull}
         onPress={editor.pickPhotos}
+        style={styles.tool}
       />
       <Pressable
         role="button"
@@ -41,6 +42,7 @@ export function CaptureControls({ editor, isCameraReady, onCapture }) {
           label={t('common:actions.cancel')}
           disabled={isBusy}
           onPress={editor.clearSelection}
+          style={styles.tool}
         />
       ) : (
         <ToolButton
@@ -48,6 +50,7 @@ export function CaptureControls({ editor, isCameraReady, onCapture }) {
           label={t('photos.retake')}
           disabled={isBusy || photos.length === 0}
           onPress={() => editor.startRetake(photos.at(-1).id)}
+          style={styles.tool}
         />
       )}
     </View>
@@ -61,6 +64,8 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingHorizontal: spacing.xxl,
   },
+  // Equal widths keep the shutter centred.
+  tool: { flexBasis: 0 },
   shutter: {
     width: SHUTTER_SIZE,
     height: SHUTTER_SIZE,

@@ -1,52 +1,64 @@
-import { createContext, useContext, useEffect, useRef } from 'react';
-import { Keyboard, TextInput, View } from 'react-native';
+import { createContext, useContext, useEffect, useMemo, useRef } from 'react';
+import { View } from 'react-native';
 
 import { Screen } from '../../../components/Screen';
 import { spacing } from '../../../constants/theme';
 
-const LABEL_CLEARANCE = 44;
+const FormScrollContext = createContext(null);
 
-const ScrollViewRefContext = createContext(null);
-
-function scrollToView(scrollView, view, topMargin) {
-  view.measureLayout(scrollView.getInnerViewRef(), (left, top) =>
-    scrollView.scrollTo({ y: Math.max(top - topMargin, 0) }),
-  );
-}
-
-/** A Screen that scrolls to the focused input, and to the first invalid `FieldAnchor`. */
+/** A Screen that keeps its focused `FieldAnchor` in view, and scrolls to the first invalid one. */
 export function FormScreen(screenProps) {
   const scrollViewRef = useRef(null);
+  const focusedViewRef = useRef(null);
 
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      const input = TextInput.State.currentlyFocusedInput();
-      if (input) scrollToView(scrollViewRef.current, input, LABEL_CLEARANCE);
-    });
-    return () => subscription.remove();
-  }, []);
+  const formScroll = useMemo(
+    () => ({
+      scrollToView(view) {
+        const scrollView = scrollViewRef.current;
+        view.measureLayout(scrollView.getInnerViewRef(), (left, top) =>
+          scrollView.scrollTo({ y: Math.max(top - spacing.lg, 0) }),
+        );
+      },
+      setFocusedView(view) {
+        focusedViewRef.current = view;
+      },
+    }),
+    [],
+  );
+
+  // The keyboard shrinks the ScrollView. On Android that happens only after keyboardDidShow.
+  function handleLayout() {
+    if (focusedViewRef.current) formScroll.scrollToView(focusedViewRef.current);
+  }
 
   return (
-    <ScrollViewRefContext value={scrollViewRef}>
-      <Screen ref={scrollViewRef} {...screenProps} />
-    </ScrollViewRefContext>
+    <FormScrollContext value={formScroll}>
+      <Screen ref={scrollViewRef} onLayout={handleLayout} {...screenProps} />
+    </FormScrollContext>
   );
 }
 
 /** Marks the position of the field `name` in a FormScreen. */
 export function FieldAnchor({ form, name, style, children }) {
-  const scrollViewRef = useContext(ScrollViewRefContext);
+  const { scrollToView, setFocusedView } = useContext(FormScrollContext);
   const viewRef = useRef(null);
   const { firstInvalidField } = form;
 
   useEffect(() => {
-    if (firstInvalidField?.name === name) {
-      scrollToView(scrollViewRef.current, viewRef.current, spacing.lg);
-    }
-  }, [firstInvalidField, name, scrollViewRef]);
+    if (firstInvalidField?.name === name) scrollToView(viewRef.current);
+  }, [firstInvalidField, name, scrollToView]);
+
+  // An input that unmounts while focused sends no blur event.
+  useEffect(() => () => setFocusedView(null), [setFocusedView]);
 
   return (
-    <View ref={viewRef} collapsable={false} style={style}>
+    <View
+      ref={viewRef}
+      collapsable={false}
+      onFocus={() => setFocusedView(viewRef.current)}
+      onBlur={() => setFocusedView(null)}
+      style={style}
+    >
       {children}
     </View>
   );

@@ -3,8 +3,8 @@ import { Pressable, StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { colors, radii, sizes, spacing } from '../../../constants/theme';
 
-/** An icon above its label. Tool buttons share the width of their row equally. */
-export function ToolButton({ Icon, label, color = colors.textOnDark, disabled, onPress }) {
+/** An icon above its label. */
+export function ToolButton({ Icon, label, color = colors.textOnDark, disabled, onPress, style }) {
   return (
     <Pressable
       role="button"
@@ -15,10 +15,11 @@ export function ToolButton({ Icon, label, color = colors.textOnDark, disabled, o
         styles.button,
         pressed && styles.pressed,
         disabled && styles.disabled,
+        style,
       ]}
     >
       <Icon size={24} color={color} />
-      <AppText variant="caption" color={color} isCentered maxFontSizeMultiplier={1.2}>
+      <AppText variant="caption" color={color} isCentered maxFontSizeMultiplier={1.3}>
         {label}
       </AppText>
     </Pressable>
@@ -27,7 +28,9 @@ export function ToolButton({ Icon, label, color = colors.textOnDark, disabled, o
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     gap: spacing.xs,
