@@ -3,6 +3,8 @@ import { setUpTests } from 'react-native-reanimated';
 
 import { i18n } from '../../src/i18n/i18n';
 
+import './itemFormMocks';
+
 setUpTests();
 
 i18n.options.saveMissing = true;

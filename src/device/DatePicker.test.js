@@ -5,12 +5,6 @@ import { Platform } from 'react-native';
 import { DatePicker } from './DatePicker';
 import '../i18n/i18n';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
-}));
-
 const nativePicker = Platform.select({
   android: {
     getProps: () => DateTimePickerAndroid.open.mock.lastCall[0],

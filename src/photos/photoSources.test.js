@@ -2,11 +2,6 @@ import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picke
 
 import { capturePhoto, pickLibraryPhotos, recoverLibraryPhotos } from './photoSources';
 
-jest.mock('expo-image-picker', () => ({
-  getPendingResultAsync: jest.fn(),
-  launchImageLibraryAsync: jest.fn(),
-}));
-
 describe('capturePhoto', () => {
   it('times out if the camera never answers', async () => {
     jest.useFakeTimers();

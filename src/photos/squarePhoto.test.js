@@ -2,11 +2,6 @@ import { ImageManipulator } from 'expo-image-manipulator';
 
 import { encodeSquarePhoto, UnreadableImageError } from './squarePhoto';
 
-jest.mock('expo-image-manipulator', () => ({
-  ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
-}));
-
 const SOURCE_URI = 'file:///cache/source.heic';
 const OUTPUT_URI = 'file:///cache/output.jpg';
 const EXIF_SEGMENT = [0xff, 0xe1, 0x00, 0x04, 0x45, 0x78];

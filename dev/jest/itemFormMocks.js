@@ -1,0 +1,37 @@
+// Mocks of the native modules behind the item form. `renderAppWithCamera` in itemForm.js gives
+// their functions a behaviour.
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
+jest.mock('expo-camera', () => {
+  const { createElement, useImperativeHandle } = jest.requireActual('react');
+  const { View } = jest.requireActual('react-native');
+  const { createPermissionHook } = jest.requireActual('expo');
+  const takePictureAsync = jest.fn();
+  const Camera = { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() };
+
+  function CameraView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ takePictureAsync }));
+    return createElement(View, { testID: 'camera-view', ...props });
+  }
+
+  const useCameraPermissions = createPermissionHook({
+    getMethod: Camera.getCameraPermissionsAsync,
+    requestMethod: Camera.requestCameraPermissionsAsync,
+  });
+  return { Camera, CameraView, takePictureAsync, useCameraPermissions };
+});
+
+jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
