@@ -23,7 +23,7 @@ function Metric({ Icon, text, isHighlighted = false }) {
 }
 
 /** The text of a stock row. For a sold item, `dayCount` is the number of days until its sale. */
-export function StockRowContent({ item, currency, dayCount, isAged, viewCount }) {
+export function StockRowContent({ item, currency, dayCount, isAged, viewCount, isCompact }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   return (
