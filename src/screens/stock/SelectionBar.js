@@ -38,9 +38,9 @@ export function SelectionBar({ items, onFinish }) {
   const { takeOffItems, relistItems } = useShelfActions();
   const [isRepricing, setIsRepricing] = useState(false);
 
-  function applyPlan({ itemIds, skippedItems }, changeItems) {
-    changeItems(itemIds);
-    onFinish(skippedItems);
+  async function applyPlan({ itemIds, skippedItems }, changeItems) {
+    const isSaved = await changeItems(itemIds);
+    if (isSaved) onFinish(skippedItems);
   }
 
   return (
