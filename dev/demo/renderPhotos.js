@@ -3,13 +3,13 @@
 // drawings/<category>.svg holds several drawings, each framed by a <view> and coloured through CSS
 // variables. Each view of each palette in drawings/palettes.json becomes
 // photos/<category>/<palette>-<view>.webp. The output is committed, so seeding needs no browser.
-const { execFileSync } = require('node:child_process');
 const fs = require('node:fs/promises');
 const path = require('node:path');
 
 const { chromium } = require('@playwright/test');
 
 const palettesByCategory = require('./drawings/palettes.json');
+const { findChromium } = require('../harness/chromium');
 
 const OUTPUT_DIRECTORY = path.join(__dirname, 'photos');
 const OUTPUT_FORMAT = { sizePx: 1600, quality: 0.7 };
@@ -43,8 +43,7 @@ async function renderCategory(page, category, palettes) {
 }
 
 async function renderPhotos() {
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage();
     await fs.rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
