@@ -9,6 +9,8 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { colors, radii, spacing } from '../constants/theme';
 
+// Leaves the header of the screen behind in view.
+const TOP_MARGIN = 72;
 const SLIDE_DISTANCE = 64;
 const SLIDE_DURATION_MS = 180;
 
@@ -30,7 +32,7 @@ export function BottomSheet({ title, onClose, isTall = false, footer, children }
   const insets = useSafeAreaInsets();
   const slideInStyle = useSlideInStyle();
   const insetSpacing = {
-    marginTop: insets.top + spacing.xxl,
+    marginTop: insets.top + TOP_MARGIN,
     paddingBottom: insets.bottom + spacing.md,
     paddingLeft: insets.left,
     paddingRight: insets.right,
