@@ -71,7 +71,7 @@ function Total({ label, amount, currency, color }) {
         {label}
       </AppText>
       <AppText variant="heading" color={color} isTabular>
-        {formatMoney(amount, currency)}
+        {amount > 0 ? formatMoney(amount, currency) : '–'}
       </AppText>
     </View>
   );
@@ -113,8 +113,8 @@ export function RepriceSheet({ items, onFinish, onClose }) {
   const [input, setInput] = useState(INITIAL_INPUT);
   const [saveState, setSaveState] = useState('idle');
   const { percent, error } = parsePercentChange(input);
-  const plan = error ? null : planRepricing(items, percent, currency);
-  const count = plan?.updates.length ?? 0;
+  const plan = planRepricing(error ? [] : items, percent, currency);
+  const count = plan.updates.length;
 
   async function savePrices() {
     setSaveState('saving');
@@ -147,7 +147,7 @@ export function RepriceSheet({ items, onFinish, onClose }) {
   return (
     <BottomSheet title={t('selection.changePrice')} onClose={onClose} footer={footer}>
       <PercentField input={input} error={error} currency={currency} onChange={setInput} />
-      {plan && <PlanSummary plan={plan} currency={currency} />}
+      <PlanSummary plan={plan} currency={currency} />
     </BottomSheet>
   );
 }
