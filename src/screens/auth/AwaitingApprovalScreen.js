@@ -22,7 +22,7 @@ export function AwaitingApprovalScreen() {
       tone="warning"
       title={t('pending.title')}
       message={t('pending.description', { name: business.name })}
-      footer={<BusinessStatusActions />}
+      actions={<BusinessStatusActions />}
     >
       <DetailList>
         <DetailRow

@@ -30,7 +30,7 @@ export function BusinessInactiveScreen() {
       tone="brand"
       title={t(`${status}.title`)}
       message={t(`${status}.description`, { name })}
-      footer={<BusinessStatusActions />}
+      actions={<BusinessStatusActions />}
     >
       <ListCard>
         <AppText variant="small" color={colors.textSecondary} style={styles.supportNote}>

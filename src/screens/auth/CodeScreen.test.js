@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { advanceTime } from '../../../dev/jest/advanceTime';
 import { pressButton, renderApp } from '../../../dev/jest/renderApp';
 import { enterCode, requestCode } from '../../../dev/jest/signInSteps';
 import { ApiError } from '../../api/errors';
@@ -78,7 +79,7 @@ describe('resend countdown', () => {
   it('shows the remaining time', async () => {
     await openCodeScreen();
 
-    await act(() => jest.advanceTimersByTimeAsync(21_000));
+    await advanceTime(21_000);
 
     expect(screen.getByText('Send a new code in 0:09')).toBeOnTheScreen();
   });
@@ -87,14 +88,14 @@ describe('resend countdown', () => {
     await openCodeScreen();
     jest.setSystemTime(Date.now() + 60_000);
 
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await advanceTime(1000);
 
     expect(screen.getByRole('button', { name: 'Send a New Code' })).toBeOnTheScreen();
   });
 
   it('starts again once a new code is requested', async () => {
     const apiClient = await openCodeScreen();
-    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    await advanceTime(30_000);
 
     await pressButton('Send a New Code');
 

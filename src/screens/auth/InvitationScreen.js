@@ -22,7 +22,7 @@ export function InvitationScreen() {
       tone="brand"
       title={t('title', { name: business.name })}
       message={t('description', { email: member.email })}
-      footer={<InvitationActions />}
+      actions={<InvitationActions />}
     >
       <DetailList>
         <DetailRow Icon={Boxes} title={t('sharedStock')} detail={t('sharedStockDetail')} />

@@ -30,9 +30,9 @@ export function MemberRow({ member, onRemoved }) {
 
   return (
     <View style={styles.row}>
-      <IconBadge {...BADGES[isInvited ? 'invited' : member.role]} />
+      <IconBadge {...BADGES[isInvited ? 'invited' : member.role]} size={36} />
       <View accessible style={styles.texts}>
-        <AppText weight="medium">{member.email}</AppText>
+        <AppText variant="small" weight="medium">{member.email}</AppText>
         <AppText variant="small" color={isInvited ? colors.warning : colors.textSecondary}>
           {isOwnRow ? `${roleName} · ${t('team.you')}` : roleName}
         </AppText>
@@ -90,8 +90,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: spacing.md,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
   },
   texts: { flex: 1, marginLeft: spacing.md },
 });
