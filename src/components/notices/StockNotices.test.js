@@ -4,6 +4,8 @@ import { buildItem } from '../../../dev/fakes/factories';
 import { flushPromises, openTab, pressButton, renderApp } from '../../../dev/jest/renderApp';
 import { storeUnsentWork } from '../../../dev/jest/storeUnsentWork';
 
+jest.useFakeTimers();
+
 const ITEMS = ['car', 'bag', 'watch', 'jewellery', 'other'].map((category) =>
   buildItem({ category }),
 );
@@ -81,8 +83,6 @@ describe('a refused change', () => {
 });
 
 describe('marketplace events', () => {
-  afterEach(() => jest.useRealTimers());
-
   it.each([
     ['Sold: Mazda 3', [car], 'sold'],
     ['Sold: Mazda 3, Hermès Kelly 28', [car, bag], 'sold'],
@@ -96,7 +96,6 @@ describe('marketplace events', () => {
   });
 
   it('delays a sale until the toast with Undo has expired', async () => {
-    jest.useFakeTimers();
     const { apiClient } = await renderApp({ items: [car, bag] });
     await openTab('Stock');
     fireEvent.press(await screen.findByText('Mazda 3'));

@@ -5,6 +5,8 @@ import { pressButton, renderApp } from '../../../dev/jest/renderApp';
 import { enterCode, requestCode } from '../../../dev/jest/signInSteps';
 import { ApiError } from '../../api/errors';
 
+jest.useFakeTimers();
+
 const INVALID_CODE_ERROR = new ApiError({ status: 401, code: 'invalid_code' });
 
 async function openCodeScreen() {
@@ -73,9 +75,6 @@ describe('CodeScreen', () => {
 });
 
 describe('resend countdown', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
   it('shows the remaining time', async () => {
     await openCodeScreen();
 

@@ -6,6 +6,8 @@ import { openTab, pressButton, renderApp } from '../../../dev/jest/renderApp';
 import { addItemWithPhoto, storeUnsentWork } from '../../../dev/jest/storeUnsentWork';
 import { ApiError } from '../../api/errors';
 
+jest.useFakeTimers();
+
 const item = buildItem();
 
 const takeOffItem = (syncEngine) => syncEngine.takeOffItems([item.id]);
@@ -71,8 +73,6 @@ describe('SyncScreen', () => {
 });
 
 describe('Waiting photos', () => {
-  afterEach(() => jest.useRealTimers());
-
   it('shows the progress of an upload', async () => {
     const app = await storeUnsentWork([], addItemWithPhoto);
     const uploadPhoto = jest.spyOn(app.apiClient, 'uploadPhoto');
@@ -87,7 +87,6 @@ describe('Waiting photos', () => {
   });
 
   it('uploads a failed photo on Retry', async () => {
-    jest.useFakeTimers();
     const app = await storeUnsentWork([], addItemWithPhoto);
     const uploadPhoto = jest.spyOn(app.apiClient, 'uploadPhoto');
     uploadPhoto.mockRejectedValue(new ApiError({ status: 500, code: 'server_error' }));
