@@ -37,7 +37,9 @@ class BusinessActionForm(ActionForm[Business]):
             "Registration number": self.instance.registration_no,
         }
         if duplicates := list_duplicates(self.instance):
-            summary["Same number as"] = ", ".join(f"{it} ({it.status})" for it in duplicates)
+            summary["Same number as"] = ", ".join(
+                f"{duplicate} ({duplicate.status})" for duplicate in duplicates
+            )
         return summary
 
 

@@ -118,6 +118,7 @@ input[type='submit'],
 }
 
 .submit-row input.default {
+  font-weight: 600;
   text-transform: none;
 }
 

@@ -2,6 +2,7 @@ from datetime import timedelta
 from importlib import import_module
 
 import pytest
+from axes.models import AccessAttempt
 from django.apps import apps
 from django.contrib.auth.models import Group, Permission, User
 from django.test import Client
@@ -80,6 +81,25 @@ def test_lockout_ends_after_the_cooloff_time(client, locked_operator, time_machi
     assertRedirects(sign_in(client), "/admin/")
 
 
+def test_administrator_can_end_a_lockout(client, admin_client, locked_operator):
+    submit_action(admin_client, AccessAttempt.objects.get(), "delete", post="yes")
+
+    assertRedirects(sign_in(client), "/admin/")
+
+
+def test_operator_added_by_an_administrator_can_sign_in(client, admin_client):
+    fields = {
+        "username": "operator",
+        "password1": PASSWORD,
+        "password2": PASSWORD,
+        "is_staff": "on",
+    }
+
+    admin_client.post("/admin/auth/user/add/", fields)
+
+    assertRedirects(sign_in(client), "/admin/")
+
+
 def test_action_requires_a_csrf_token(admin_user, business):
     client = Client(enforce_csrf_checks=True)
     client.force_login(admin_user)
@@ -97,6 +117,13 @@ def test_action_requires_the_change_permission(operator_client, operator, busine
     operator.user_permissions.add(Permission.objects.get(codename="view_business"))
 
     assert submit_action(operator_client, business, "suspend").status_code == 403
+
+
+def test_view_permission_shows_a_pick_list_as_text(operator_client, operator):
+    operator.user_permissions.add(Permission.objects.get(codename="view_picklist"))
+    pick_list = save_pick_list("watch", "brand", "", ["Omega", "Rolex"])
+
+    assertContains(operator_client.get(get_admin_url(pick_list)), "Omega, Rolex")
 
 
 def test_operations_group_can_apply_an_action(operations_client, business):
