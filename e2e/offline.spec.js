@@ -1,7 +1,7 @@
-import { startTestServer } from '../dev/harness/testServer';
 import { changePriceElsewhere, lowerPrice } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
 import { answerDialog, getButton, getText, openItem, openTab } from './support/locators';
+import { startTestServer } from '../dev/harness/testServer';
 
 const ITEM_NAME = 'Rolex Submariner';
 
@@ -21,28 +21,38 @@ const testWithOwnServer = test.extend({
   },
 });
 
-testWithOwnServer('an offline cold start shows the stock and its thumbnails', async ({ page, server, dealer, signIn }) => {
-  await dealer.createListedItem();
-  await signIn(dealer.email);
-  await openTab(page, 'Stock');
-  const thumbnail = page.locator('img[src$="/thumbnail"]').filter({ visible: true });
-  await expect(thumbnail).toHaveJSProperty('naturalWidth', 320);
-  await server.stop();
+testWithOwnServer(
+  'an offline cold start shows the stock and its thumbnails',
+  async ({ page, server, dealer, signIn }) => {
+    await dealer.createListedItem();
+    await signIn(dealer.email);
+    await openTab(page, 'Stock');
+    const thumbnail = page.locator('img[src$="/thumbnail"]').filter({ visible: true });
+    await expect(thumbnail).toHaveJSProperty('naturalWidth', 320);
+    await server.stop();
 
-  await page.reload();
-  await openTab(page, 'Stock');
+    await page.reload();
+    await openTab(page, 'Stock');
 
-  await expect(getText(page, 'Offline – changes will sync')).toBeVisible();
-  await expect(getText(page, ITEM_NAME)).toBeVisible();
-  await expect(thumbnail).toHaveJSProperty('naturalWidth', 320);
-});
+    await expect(getButton(page, 'Offline – changes will sync')).toBeVisible();
+    await expect(getText(page, ITEM_NAME)).toBeVisible();
+    await expect(thumbnail).toHaveJSProperty('naturalWidth', 320);
+  },
+);
 
 for (const { name, status, body } of INTERMEDIARY_RESPONSES) {
-  test(`${name} counts as offline and drops no operation`, async ({ page, server, dealer, signIn }) => {
+  test(`${name} counts as offline and drops no operation`, async ({
+    page,
+    server,
+    dealer,
+    signIn,
+  }) => {
     const item = await dealer.createListedItem();
     await signIn(dealer.email);
     await openItem(page, ITEM_NAME);
-    await page.route(`${server.apiUrl}/**`, (route) => route.fulfill({ status, body, contentType: 'text/html' }));
+    await page.route(`${server.apiUrl}/**`, (route) =>
+      route.fulfill({ status, body, contentType: 'text/html' }),
+    );
     await getButton(page, 'Take Off Shelf').click();
     await getText(page, 'Offline – changes will sync').click();
 

@@ -34,9 +34,12 @@ export function SyncEntryCard({ itemId, fallbackName, description, trailing, chi
           <AppText weight="bold" numberOfLines={2}>
             {isKnown ? getItemName(item) : fallbackName || t('unknownItem')}
           </AppText>
-          <AppText variant="small" color={colors.textSecondary}>
-            {[item?.stockReference, description].filter(Boolean).join(' · ')}
-          </AppText>
+          {Boolean(item?.stockReference) && (
+            <AppText variant="caption" color={colors.textSecondary} numberOfLines={1}>
+              {item.stockReference}
+            </AppText>
+          )}
+          <AppText variant="small">{description}</AppText>
         </View>
         {trailing}
       </View>
