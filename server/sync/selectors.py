@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import timedelta
+from operator import itemgetter
 from typing import Any
 
 import orjson
@@ -15,7 +16,7 @@ from sync.cursors import Cursor, encode_cursor
 from sync.errors import InvalidCursorError
 
 ITEM_PAGE_SIZE = 500
-ITEM_VIEWS_PAGE_SIZE = 5000
+ITEM_VIEWS_PAGE_SIZE = 10_000
 ITEM_VIEWS_MAX_AGE = timedelta(weeks=3)
 
 
@@ -49,7 +50,8 @@ def pull_changes(business: Business, since: Cursor | None) -> dict[str, Any]:
         "hasMore": items.has_more or item_views.has_more,
         "business": serialize_business(business),
         "items": [item for revision, item in items.changes.items() if revision <= last_revision],
-        "itemViews": list(item_views.changes.values()),
+        # Adjacent records of one item share its random id, which gzip then stores once.
+        "itemViews": sorted(item_views.changes.values(), key=itemgetter("itemId")),
         "pickLists": None if has_current_pick_lists else serialize_pick_lists(),
     }
 
