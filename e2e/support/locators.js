@@ -14,7 +14,7 @@ export function openTab(page, name) {
 /** Opens Item Detail from the Stock tab. */
 export async function openItem(page, itemName) {
   await openTab(page, 'Stock');
-  await getText(page, itemName).first().click();
+  await getText(page.getByTestId('stock-list'), itemName).first().click();
 }
 
 /** Presses a button of the system's confirmation dialog. */

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from './support/fixtures';
+import { answerDialog, getButton, getText, openItem } from './support/locators';
+
+let item;
+
+test.beforeEach(async ({ page, dealer, signIn }) => {
+  item = await dealer.createListedItem({
+    ownPrice: 2_000_000,
+    photoIds: [randomUUID(), randomUUID()],
+  });
+  await signIn(dealer.email);
+  await openItem(page, 'Rolex Submariner');
+});
+
+async function lowerPriceByFivePercent(page) {
+  await getButton(page, 'Change price').click();
+  await page.getByRole('radio', { name: '−5%' }).click();
+  await getButton(page, 'Save Price').click();
+}
+
+function getPhoto(page, index) {
+  return page.locator(`img[src$="${item.photos[index].blobKey}"]`).filter({ visible: true });
+}
+
+test('a lowered price reaches shoppers with the margin added', async ({ page, marketplace }) => {
+  await lowerPriceByFivePercent(page);
+
+  await expect
+    .poll(() => marketplace.findListing(item.id))
+    .toMatchObject({ retailPrice: 2_185_000 });
+});
+
+test('the history names the member who changed a price', async ({ page, dealer }) => {
+  await lowerPriceByFivePercent(page);
+
+  const entry = getText(page, 'Price lowered from $20,000 to $19,000').locator('..');
+  await expect(entry).toContainText(dealer.email);
+});
+
+test('a deleted item leaves the stock list and the shopper feed', async ({ page, marketplace }) => {
+  await getButton(page, 'Delete item').click();
+  await answerDialog(page, 'Delete');
+
+  await expect(page.getByRole('heading', { name: 'No stock yet' })).toBeVisible();
+  await expect.poll(() => marketplace.findListing(item.id)).toBeNull();
+});
+
+test('the carousel counts the photo in view', async ({ page }) => {
+  await getButton(page, 'Open photo 2 of 2').scrollIntoViewIfNeeded();
+
+  await expect(getText(page, '2 / 2')).toBeVisible();
+});
+
+test('the full-screen viewer opens on the tapped photo', async ({ page }) => {
+  await getButton(page, 'Open photo 2 of 2').click();
+
+  await expect(page.getByRole('heading', { name: 'Photos' })).toBeVisible();
+  await expect(getPhoto(page, 1)).toBeInViewport({ ratio: 0.99 });
+});
+
+test('a double tap zooms the full-screen photo', async ({ page }) => {
+  await getButton(page, 'Open photo 1 of 2').click();
+
+  await getPhoto(page, 0).dblclick();
+
+  await expect.poll(async () => (await getPhoto(page, 0).boundingBox()).width).toBe(390 * 2.5);
+});
