@@ -6,16 +6,29 @@ import { useTranslation } from 'react-i18next';
 import { useSaveErrorToast } from './useSaveErrorToast';
 import { useSyncEngine } from '../context/StockContext';
 import { useToast } from '../context/ToastContext';
+import { getItemName } from '../domain/itemName';
 
 function createShelfActions({ syncEngine, showToast, showSaveError, t }) {
-  function getMessage(event, itemCount) {
-    const quantity = itemCount === 1 ? 'single' : 'bulk';
-    const context = syncEngine.getState().isOffline ? 'offline' : undefined;
-    return t(`shelf.${quantity}.${event}`, { itemCount, context });
+  // A toast outlasts its screen, so it names the item: another one may be open by then.
+  function getMessage(event, itemIds) {
+    const { itemsById, isOffline } = syncEngine.getState();
+    const firstItem = itemsById.get(itemIds[0]);
+    return t(`shelf.${itemIds.length === 1 ? 'single' : 'bulk'}.${event}`, {
+      itemName: firstItem ? getItemName(firstItem) : t('sync:unknownItem'),
+      itemCount: itemIds.length,
+      context: isOffline ? 'offline' : undefined,
+    });
   }
 
-  function showRelistedToast(itemCount) {
-    showToast({ message: getMessage('relisted', itemCount), Icon: Eye });
+  function filterByStatus(itemIds, status) {
+    const { itemsById } = syncEngine.getState();
+    return itemIds.filter((itemId) => itemsById.get(itemId)?.status === status);
+  }
+
+  // An item that was sold, deleted or taken off again meanwhile is reported as a refusal instead.
+  function showRelistedToast(itemIds) {
+    const listedIds = filterByStatus(itemIds, 'listed');
+    if (listedIds.length > 0) showToast({ message: getMessage('relisted', listedIds), Icon: Eye });
   }
 
   const withSaveErrorToast = (runAction) => async (parameter) => {
@@ -30,28 +43,27 @@ function createShelfActions({ syncEngine, showToast, showSaveError, t }) {
 
   const undoTakeOff = withSaveErrorToast(async (operations) => {
     await syncEngine.undoTakeOff(operations);
-    showRelistedToast(operations.length);
+    showRelistedToast(operations.map((operation) => operation.itemId));
   });
 
   const takeOffItems = withSaveErrorToast(async (itemIds) => {
     const operations = await syncEngine.takeOffItems(itemIds);
     showToast({
-      message: getMessage('takenOff', itemIds.length),
+      message: getMessage('takenOff', itemIds),
       Icon: EyeOff,
       action: { label: t('actions.undo'), onPress: () => undoTakeOff(operations) },
     });
   });
 
   const relistItems = withSaveErrorToast(async (itemIds) => {
-    const { itemsById } = syncEngine.getState();
     // Relisting a returned item only brings it back off shelf.
-    const returnedIds = itemIds.filter((itemId) => itemsById.get(itemId)?.status === 'returned');
+    const returnedIds = filterByStatus(itemIds, 'returned');
     await syncEngine.relistItems(itemIds);
     if (returnedIds.length === 0) {
-      showRelistedToast(itemIds.length);
+      showRelistedToast(itemIds);
     } else {
       showToast({
-        message: getMessage('restocked', returnedIds.length),
+        message: getMessage('restocked', returnedIds),
         action: { label: t('actions.listNow'), onPress: () => relistItems(returnedIds) },
       });
     }

@@ -31,6 +31,24 @@ describe('Item Detail actions', () => {
     expect(getServerItem().status).toBe('offShelf');
   });
 
+  it('names the item in the toast of a take-off', async () => {
+    await renderItemDetail(buildItem());
+
+    await pressButton('Take Off Shelf');
+
+    expect(screen.getByText('Mazda 3 taken off the shelf.')).toBeOnTheScreen();
+  });
+
+  it('does not call an item relisted when Undo finds it deleted', async () => {
+    const { changeServerItem } = await renderItemDetail(buildItem());
+    await pressButton('Take Off Shelf');
+    await changeServerItem({ deleted: true });
+
+    await pressButton('Undo');
+
+    expect(screen.queryByText(/back on the marketplace/)).toBeNull();
+  });
+
   it('relists the item on Undo', async () => {
     const { getServerItem } = await renderItemDetail(buildItem());
     await pressButton('Take Off Shelf');

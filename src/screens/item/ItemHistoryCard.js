@@ -43,7 +43,7 @@ function HistoryEntry({ entry }) {
       <View style={styles.texts}>
         <AppText weight="medium">{t(`history.${entry.kind}`, prices)}</AppText>
         <AppText variant="small" color={colors.textSecondary}>
-          {`${formatDateTime(entry.at)} · ${actor}`}
+          {`${formatDateTime(entry.at)}\n${actor}`}
         </AppText>
       </View>
     </View>

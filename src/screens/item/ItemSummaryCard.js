@@ -72,8 +72,14 @@ export function ItemSummaryCard({ item }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  title: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
   prices: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   priceColumn: { minWidth: '50%', paddingRight: spacing.sm },
   metrics: {

@@ -9,6 +9,7 @@ export function PhotoCarousel({ photos, onOpen }) {
   return (
     <PhotoPager
       photos={photos}
+      style={styles.square}
       renderPhoto={(photo, index) => (
         <Pressable
           role="button"
@@ -24,5 +25,6 @@ export function PhotoCarousel({ photos, onOpen }) {
 }
 
 const styles = StyleSheet.create({
+  square: { aspectRatio: 1 },
   pressed: { opacity: 0.9 },
 });

@@ -6,7 +6,10 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { colors, radii, spacing } from '../../constants/theme';
 
-/** Pages sideways through `photos`, each drawn by `renderPhoto(photo, index)`, with a counter. */
+/**
+ * Pages sideways through `photos`, each drawn by `renderPhoto(photo, index)`, with a counter.
+ * `style` must give the pager its size, which each page then fills.
+ */
 export function PhotoPager({
   photos,
   initialIndex = 0,
@@ -15,15 +18,16 @@ export function PhotoPager({
   style,
 }) {
   const frame = useSafeAreaFrame();
-  const [width, setWidth] = useState(frame.width);
+  const [{ width, height }, setLayout] = useState({ width: frame.width, height: frame.width });
   const [pageIndex, setPageIndex] = useState(initialIndex);
   const pageNumber = Math.min(Math.max(pageIndex + 1, 1), photos.length);
 
   return (
-    <View style={style} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View style={style} onLayout={(event) => setLayout(event.nativeEvent.layout)}>
       <FlatList
         horizontal
         pagingEnabled
+        tabIndex={0}
         scrollEnabled={isScrollEnabled}
         showsHorizontalScrollIndicator={false}
         data={photos}
@@ -34,7 +38,7 @@ export function PhotoPager({
         getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
         onScroll={(event) => setPageIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
         renderItem={({ item, index }) => (
-          <View style={[styles.page, { width }]}>{renderPhoto(item, index)}</View>
+          <View style={[styles.page, { width, height }]}>{renderPhoto(item, index)}</View>
         )}
       />
       {photos.length > 1 && (
