@@ -81,6 +81,7 @@ export function StockList({ query, selection, now, weekViewCounts }) {
       contentContainerStyle={styles.content}
       ListEmptyComponent={
         <NoMatchState
+          filter={query.filter}
           searchText={query.searchText}
           onFilterChange={query.setFilter}
           onClear={query.clearFilters}

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { memo } from 'react';
+import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
@@ -46,6 +46,12 @@ export const StockRow = memo(function StockRow({
 }) {
   const { t } = useTranslation();
   const shelfAction = isSelecting ? null : getShelfAction(item, actions, t);
+
+  // Ends the swipe when FlashList recycles this row, or the item would come back unpressable.
+  useEffect(() => {
+    if (!isSwiped) return undefined;
+    return () => actions.endSwipe(item);
+  }, [isSwiped, actions, item]);
 
   function handlePress() {
     if (isSelecting) actions.toggleItem(item.id);

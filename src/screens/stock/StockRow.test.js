@@ -1,10 +1,12 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { StockRowContent } from './StockRowContent';
-import { buildItem, buildPhoto } from '../../../dev/fakes/factories';
+import { buildItem, buildMember, buildPhoto } from '../../../dev/fakes/factories';
+import { createFakeApiClient } from '../../../dev/fakes/fakeApiClient';
 import { getPastTimestamp } from '../../../dev/fakes/timestamps';
-import { flushPromises, pressButton } from '../../../dev/jest/renderApp';
+import { createTestServices, flushPromises, pressButton } from '../../../dev/jest/renderApp';
 import { announceChange, getRow, renderStock, searchStock } from '../../../dev/jest/stockScreen';
+import { ApiError } from '../../api/errors';
 
 // Counts the renders of the real component.
 jest.mock('./StockRowContent', () => ({
@@ -57,6 +59,19 @@ describe('content', () => {
     await renderStock({ items: [buildItem(overrides)] });
 
     expect(getRowText(expectedText)).toBeVisible();
+  });
+
+  it('shows "Upload failed" once the retries of a photo are exhausted', async () => {
+    const photo = buildPhoto({ blobKey: null });
+    const apiClient = createFakeApiClient({ items: [buildItem({ photos: [photo] })] });
+    jest.spyOn(apiClient, 'uploadPhoto').mockRejectedValue(new ApiError({ status: 500 }));
+    const services = createTestServices();
+    await services.photoFiles.save(buildMember().id, photo.id, new Uint8Array(1));
+    await renderStock({ apiClient, services });
+
+    await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+
+    expect(getRowText('Upload failed')).toBeVisible();
   });
 
   it.each([
@@ -173,6 +188,16 @@ describe('swipe', () => {
     swipeRow('Mazda 3');
 
     await searchStock('rolex');
+
+    expect(queryShelfButtons()).toHaveLength(0);
+  });
+
+  it('has ended when its item returns to the list', async () => {
+    await renderStock({ items: buildItems() });
+    swipeRow('Mazda 3');
+    await searchStock('rolex');
+
+    await searchStock('');
 
     expect(queryShelfButtons()).toHaveLength(0);
   });

@@ -50,6 +50,14 @@ describe('initial state', () => {
     expect(screen.getByText('No stock yet')).toBeVisible();
   });
 
+  it('offers the sold items when nothing else is left', async () => {
+    await renderStock({ items: [buildItem({ status: 'sold' })] });
+
+    await pressButton('Show sold items');
+
+    expect(getRowNames()).toEqual(['Mazda 3']);
+  });
+
   it('shows progress until the first page arrives', async () => {
     const apiClient = createFakeApiClient({ items: ITEMS });
     suspendPulls(apiClient);

@@ -46,6 +46,7 @@ export function SwipeableRow({ itemId, action, isOpen, onOpen, onClose, children
       enabled={Boolean(action)}
       overshootFriction={8}
       onSwipeableOpenStartDrag={onOpen}
+      onSwipeableWillOpen={onOpen}
       onSwipeableClose={onClose}
       // Swipeable only makes a closed action transparent, where a screen reader would still find it.
       renderRightActions={() => (
