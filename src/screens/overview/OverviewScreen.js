@@ -10,6 +10,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useSession } from '../../context/SessionContext';
 import { useStockState } from '../../context/StockContext';
 import { calculateOverview } from '../../domain/overview';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useNow } from '../../hooks/useNow';
 import { useWeekViewCounts } from '../../hooks/useWeekViews';
 import { AddItemButton } from '../stock/AddItemButton';
@@ -62,13 +63,14 @@ function OverviewContent({ navigation, currency }) {
 export function OverviewScreen({ navigation }) {
   const { t } = useTranslation();
   const { business } = useSession().session;
+  const isCompact = useIsCompactLayout();
   const hasDownloaded = useStockState((state) => state.hasDownloaded);
   const isEmpty = useStockState((state) => state.hasDownloaded && state.items.length === 0);
 
   return (
     <RefreshableScreen
       header={<ScreenHeader overline={business.name} title={t('tabs.overview')} />}
-      floatingButton={!isEmpty && <AddItemButton hasLabel />}
+      floatingButton={!isEmpty && <AddItemButton hasLabel={!isCompact} />}
     >
       {hasDownloaded ? (
         <OverviewContent navigation={navigation} currency={business.currency} />

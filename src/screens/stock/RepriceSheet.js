@@ -1,4 +1,3 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -63,14 +62,14 @@ function PercentField({ input, error, currency, onChange }) {
   );
 }
 
-function Total({ label, amount, currency, color }) {
+function Total({ label, amount, currency, variant }) {
   const { formatMoney } = useFormatters();
   return (
-    <View accessible>
-      <AppText variant="caption" color={colors.textSecondary}>
+    <View accessible style={styles.total}>
+      <AppText variant="small" color={colors.textSecondary}>
         {label}
       </AppText>
-      <AppText variant="heading" color={color} isTabular>
+      <AppText variant={variant} isTabular>
         {amount > 0 ? formatMoney(amount, currency) : '–'}
       </AppText>
     </View>
@@ -83,14 +82,13 @@ function PlanSummary({ plan, currency }) {
   return (
     <>
       <View style={styles.totals}>
+        <Total label={t('reprice.oldTotal')} amount={oldTotal} currency={currency} variant="body" />
         <Total
-          label={t('reprice.oldTotal')}
-          amount={oldTotal}
+          label={t('reprice.newTotal')}
+          amount={newTotal}
           currency={currency}
-          color={colors.textSecondary}
+          variant="heading"
         />
-        <ArrowRight size={20} color={colors.textMuted} />
-        <Total label={t('reprice.newTotal')} amount={newTotal} currency={currency} />
       </View>
       {skippedItems.length > 0 && (
         <Notice
@@ -155,12 +153,14 @@ export function RepriceSheet({ items, onFinish, onClose }) {
 const styles = StyleSheet.create({
   chipGroups: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   chips: { flexDirection: 'row', gap: spacing.xs },
-  totals: {
+  total: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.sm,
+  },
+  totals: {
+    gap: spacing.xs,
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.md,

@@ -12,6 +12,8 @@ import { formatItemNames } from '../../components/notices/formatItemNames';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { getItemName } from '../../domain/itemName';
 
+const MAX_UNVIRTUALIZED_COUNT = 12;
+
 export function formatSkippedNames(t, skippedItems) {
   const itemNames = skippedItems.map(({ item }) => getItemName(item));
   return formatItemNames(t, itemNames);
@@ -22,14 +24,20 @@ export function SkippedItemsNotice({ skippedItems, onItemPress, onDismiss }) {
   const { t } = useTranslation('stock');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = t('skipped.title', { count: skippedItems.length });
+  const isLongList = skippedItems.length > MAX_UNVIRTUALIZED_COUNT;
 
   function handleItemPress(itemId) {
     setIsSheetOpen(false);
     onItemPress(itemId);
   }
 
-  const renderSkippedItem = ({ item: { item, reason } }) => (
-    <CompactItemRow item={item} detail={t(`skipped.reasons.${reason}`)} onPress={handleItemPress} />
+  const renderSkippedItem = ({ item, reason }) => (
+    <CompactItemRow
+      key={item.id}
+      item={item}
+      detail={t(`skipped.reasons.${reason}`)}
+      onPress={handleItemPress}
+    />
   );
 
   return (
@@ -59,8 +67,12 @@ export function SkippedItemsNotice({ skippedItems, onItemPress, onDismiss }) {
         onPress={onDismiss}
       />
       {isSheetOpen && (
-        <BottomSheet title={title} isTall onClose={() => setIsSheetOpen(false)}>
-          <FlashList data={skippedItems} renderItem={renderSkippedItem} />
+        <BottomSheet title={title} isTall={isLongList} onClose={() => setIsSheetOpen(false)}>
+          {isLongList ? (
+            <FlashList data={skippedItems} renderItem={({ item }) => renderSkippedItem(item)} />
+          ) : (
+            <View>{skippedItems.map(renderSkippedItem)}</View>
+          )}
         </BottomSheet>
       )}
     </View>

@@ -1,18 +1,16 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ADD_ITEM_BUTTON_INSET } from './AddItemButton';
 import { NoMatchState } from './NoMatchState';
 import { StockRow } from './StockRow';
 import { useSession } from '../../context/SessionContext';
 import { getDaysInStock, isAged } from '../../domain/ageing';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useShelfActions } from '../../hooks/useShelfActions';
-
-// On a narrow phone, or with large text, rows give more of their width to the text.
-const COMPACT_WIDTH_LIMIT = 370;
 
 const getItemKey = (item) => item.id;
 
@@ -44,7 +42,7 @@ export function StockList({ query, selection, now, weekViewCounts }) {
   const [swipedItem, setSwipedItem] = useState(null);
   const actions = useRowActions(selection.toggleItem, setSwipedItem);
   const refreshControl = usePullToRefresh();
-  const { width, fontScale } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
 
   useScrollToTop(listRef);
   useEffect(() => {
@@ -58,7 +56,7 @@ export function StockList({ query, selection, now, weekViewCounts }) {
       dayCount={getDaysInStock(item, item.status === 'sold' ? Date.parse(item.soldAt) : now)}
       isAged={isAged(item, now)}
       viewCount={weekViewCounts.get(item.id) ?? 0}
-      isCompact={width / fontScale < COMPACT_WIDTH_LIMIT}
+      isCompact={isCompact}
       isSelecting={selection.isActive}
       isSelected={selection.isActive && selection.selectedIds.has(item.id)}
       isSwiped={item === swipedItem}
