@@ -5,6 +5,8 @@ import { buildBusiness, buildItem } from '../../../dev/fakes/factories';
 import { openTab, pressButton, renderApp } from '../../../dev/jest/renderApp';
 import { addItemWithPhoto, storeUnsentWork } from '../../../dev/jest/storeUnsentWork';
 
+jest.useFakeTimers();
+
 async function openSettings(options) {
   const app = await renderApp(options);
   await openTab('Settings');

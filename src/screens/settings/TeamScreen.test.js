@@ -5,6 +5,8 @@ import { createFakeApiClient } from '../../../dev/fakes/fakeApiClient';
 import { openTab, pressButton, renderApp } from '../../../dev/jest/renderApp';
 import { ApiError } from '../../api/errors';
 
+jest.useFakeTimers();
+
 const owner = buildMember();
 const staff = buildMember({ id: createId(), email: 'sales@dealer.example', role: 'staff' });
 
