@@ -12,7 +12,11 @@ jest.mock('expo-camera', () => {
   const { View } = jest.requireActual('react-native');
   const { createPermissionHook } = jest.requireActual('expo');
   const takePictureAsync = jest.fn();
-  const Camera = { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() };
+  const grantPermission = async () => ({ granted: true });
+  const Camera = {
+    getCameraPermissionsAsync: jest.fn(grantPermission),
+    requestCameraPermissionsAsync: jest.fn(grantPermission),
+  };
 
   function CameraView({ ref, ...props }) {
     useImperativeHandle(ref, () => ({ takePictureAsync }));

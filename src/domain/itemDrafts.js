@@ -14,6 +14,8 @@ import { canEdit } from './itemStatus';
 //   loadedFields    the item's fields when the form opened; null for a new item
 //   pristineValues  the values when the form opened
 //   values          the values now
+//   step            the open step of Add Item
+//   isLibraryOpen   whether the system's photo picker is open
 
 export function getDraftKey({ itemId, refusalId }) {
   return refusalId ?? itemId ?? 'newItem';

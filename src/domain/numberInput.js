@@ -51,13 +51,18 @@ export function formatMileageInput(mileageKm, { decimalSeparator }) {
  * user typed or pasted is never moved: "1234,56" must reach the parser, not become "123,456".
  */
 export function regroupNumberInput(previousText, nextText, { decimalSeparator }) {
-  const isKeystrokeInGroupedText =
-    previousText === regroupText(previousText, decimalSeparator) &&
-    isDigitEdit(previousText, nextText, decimalSeparator);
-  const hasGroupSeparator = nextText.includes(getGroupSeparator(decimalSeparator));
-  return isKeystrokeInGroupedText || !hasGroupSeparator
-    ? (regroupText(nextText, decimalSeparator) ?? nextText)
-    : nextText;
+  const ungroupedText = removeGroupSeparators(nextText, decimalSeparator);
+  const wasGrouped = previousText === regroupText(previousText, decimalSeparator);
+  const isSeparatorDeletion =
+    nextText.length < previousText.length &&
+    ungroupedText === removeGroupSeparators(previousText, decimalSeparator);
+  // Restoring a deleted separator at once would stop backspace at it.
+  if (wasGrouped && isSeparatorDeletion) return ungroupedText;
+
+  const canRegroup =
+    nextText === ungroupedText ||
+    (wasGrouped && isDigitEdit(previousText, nextText, decimalSeparator));
+  return canRegroup ? (regroupText(nextText, decimalSeparator) ?? nextText) : nextText;
 }
 
 function parseNumber(text, { units, decimalSeparator, decimalCount, minimum, maximum }) {
@@ -109,6 +114,10 @@ function getGroupSeparator(decimalSeparator) {
   return decimalSeparator === ',' ? '.' : ',';
 }
 
+function removeGroupSeparators(text, decimalSeparator) {
+  return text.replaceAll(getGroupSeparator(decimalSeparator), '');
+}
+
 function groupDigits(digits, decimalSeparator) {
   return digits.replace(/\B(?=(\d{3})+$)/g, getGroupSeparator(decimalSeparator));
 }
@@ -116,7 +125,7 @@ function groupDigits(digits, decimalSeparator) {
 /** Returns null unless the integer part of `text` is digits and group separators. */
 function regroupText(text, decimalSeparator) {
   const [integerText, ...fractionParts] = text.split(decimalSeparator);
-  const digits = integerText.replaceAll(getGroupSeparator(decimalSeparator), '');
+  const digits = removeGroupSeparators(integerText, decimalSeparator);
   if (!/^\d*$/.test(digits)) return null;
   // Leading zeros remain after deleting the first digit, and "00,000" would not parse.
   const groupedDigits = digits.startsWith('0') ? digits : groupDigits(digits, decimalSeparator);

@@ -29,7 +29,11 @@ export function AddItemFlow({ draftKey, initialDraft }) {
   const step = getCurrentStep(form);
   const previousStep = STEPS[STEPS.indexOf(step) - 1];
 
-  const openStep = (nextStep) => form.setDraft((draft) => ({ ...draft, step: nextStep }));
+  function openStep(nextStep) {
+    form.resetValidation();
+    form.setDraft((draft) => ({ ...draft, step: nextStep }));
+  }
+
   const openPreviousStep = () => openStep(previousStep);
 
   useLeaveGuard(form, previousStep && openPreviousStep);

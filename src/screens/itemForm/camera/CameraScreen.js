@@ -78,7 +78,7 @@ export function CameraScreen({ editor, headerProps, doneLabel, onDone }) {
         <PhotoStrip
           photos={photos}
           selectedId={selectedId ?? retakeId}
-          addColor={colors.textOnDark}
+          color={colors.textSecondaryOnDark}
           onSelect={toggleReview}
           onAdd={reviewedPhoto && !editor.isFull ? editor.clearSelection : undefined}
         />

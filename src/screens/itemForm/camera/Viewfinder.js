@@ -57,6 +57,7 @@ export function Viewfinder({ camera, cameraRef, editor, reviewedPhoto }) {
 
 function CameraStatus({ camera }) {
   const { t } = useTranslation('itemForm');
+  if (camera.status === 'checking') return null;
   const Icon = camera.isBlocked ? CameraOff : Camera;
   return (
     <View style={[StyleSheet.absoluteFill, styles.centered]}>

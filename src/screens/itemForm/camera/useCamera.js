@@ -4,17 +4,29 @@ import { AppState } from 'react-native';
 
 import { useServices } from '../../../context/ServicesContext';
 
+function getStatus({ permission, isRequestAnswered, viewStatus }) {
+  if (permission === null) return 'checking';
+  if (permission.granted) return viewStatus;
+  return isRequestAnswered ? 'denied' : 'asking';
+}
+
 /**
- * Asks for the camera. `status` is 'asking', 'denied', 'starting', 'ready' or 'unavailable';
- * `recoverAccess` is the remedy while `isBlocked`.
+ * Asks for the camera. `status` is 'checking', 'asking', 'denied', 'starting', 'ready' or
+ * 'unavailable'; `recoverAccess` is the remedy while `isBlocked`.
  */
 export function useCamera() {
   const { openSystemSettings } = useServices();
-  const [permission, , refreshPermission] = useCameraPermissions({ request: true });
+  const [permission, requestPermission, refreshPermission] = useCameraPermissions({ get: false });
+  const [isRequestAnswered, setIsRequestAnswered] = useState(false);
   const [viewStatus, setViewStatus] = useState('starting');
-  const isDenied = permission?.granted === false;
-  const permissionStatus = isDenied ? 'denied' : 'asking';
-  const status = permission?.granted ? viewStatus : permissionStatus;
+  const status = getStatus({ permission, isRequestAnswered, viewStatus });
+  const isDenied = status === 'denied';
+
+  useEffect(() => {
+    refreshPermission()
+      .then(({ granted }) => granted || requestPermission())
+      .then(() => setIsRequestAnswered(true));
+  }, [refreshPermission, requestPermission]);
 
   useEffect(() => {
     if (!isDenied) return undefined;

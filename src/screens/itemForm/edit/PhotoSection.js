@@ -51,7 +51,7 @@ export function PhotoSection({ form, editor, onOpenCamera }) {
           <PhotoStrip
             photos={photos}
             selectedId={selectedPhoto?.id}
-            addColor={colors.charcoalLight}
+            color={colors.charcoalLight}
             onSelect={editor.selectPhoto}
             onAdd={editor.isFull ? undefined : addPhotos}
           />

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
@@ -14,7 +14,7 @@ import { toDateString, toLocalDate } from '../../../domain/calendar';
 import { getItemName } from '../../../domain/itemName';
 import { findItemByReference, indexHeldItemsByReference } from '../../../domain/stockReference';
 import { useNow } from '../../../hooks/useNow';
-import { FieldAnchor } from '../form/FormScreen';
+import { FieldAnchor, useFormScroll } from '../form/FormScreen';
 
 const EARLIEST_DATE_ADDED = '2000-01-01';
 
@@ -25,13 +25,27 @@ export function MoreFields({ form }) {
   const [isOpened, setIsOpened] = useState(Boolean(values.stockReference || values.notes));
   const isExpanded = isOpened || Boolean(errors.stockReference || errors.notes);
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
+  const { scrollToView } = useFormScroll();
+  const sectionRef = useRef(null);
+  const isScrollPendingRef = useRef(false);
+
+  function toggleSection() {
+    isScrollPendingRef.current = !isExpanded;
+    setIsOpened(!isOpened);
+  }
+
+  // The fields open below the edge of the screen, and can be scrolled to only once laid out.
+  function handleLayout() {
+    if (isScrollPendingRef.current) scrollToView(sectionRef.current);
+    isScrollPendingRef.current = false;
+  }
 
   return (
-    <>
+    <View ref={sectionRef} onLayout={handleLayout} style={styles.section}>
       <Pressable
         role="button"
         aria-expanded={isExpanded}
-        onPress={() => setIsOpened(!isOpened)}
+        onPress={toggleSection}
         style={({ pressed }) => [styles.toggle, pressed && styles.pressed]}
       >
         <View style={styles.labels}>
@@ -59,7 +73,7 @@ export function MoreFields({ form }) {
           </FieldAnchor>
         </>
       )}
-    </>
+    </View>
   );
 }
 
@@ -114,6 +128,7 @@ function StockReferenceField({ form }) {
 }
 
 const styles = StyleSheet.create({
+  section: { gap: spacing.md },
   toggle: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, SectionList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Notice } from '../../../components/Notice';
@@ -14,6 +14,8 @@ import {
   removeDuplicateOptions,
   resolveTypedOption,
 } from '../../../domain/pickListOptions';
+
+const INITIAL_ROW_COUNT = 16;
 
 /**
  * A search field above `options`, for a tall BottomSheet. `recentOptions` come first, and a value
@@ -45,18 +47,36 @@ export function OptionList({
     if (isListed || (isNewValue && matches.length === 0)) selectOption(typedValue);
   }
 
-  function renderOption(option) {
-    const isSelected = selectedOptions.includes(option);
+  function buildSections() {
+    if (typedValue !== '' || recentOptions.length === 0) return [{ data: matches }];
+    const otherOptions = matches.filter((option) => !recentOptions.includes(option));
+    return [
+      { title: t('options.recent'), data: recentOptions },
+      { title: t('options.others'), data: otherOptions },
+    ].filter(({ data }) => data.length > 0);
+  }
+
+  function renderOption({ item: option }) {
     return (
       <OptionRow
-        key={option}
         role={optionRole}
         label={option}
-        isSelected={isSelected}
+        isSelected={selectedOptions.includes(option)}
         onPress={() => selectOption(option)}
       />
     );
   }
+
+  const footer = isTooLong ? (
+    <Notice tone="brand" message={t('errors.tooLong', { maxLength: MAX_TEXT_LENGTH })} />
+  ) : (
+    <>
+      {matches.length === 0 && (
+        <Caption text={t(isNewValue ? 'options.noMatch' : 'options.empty')} />
+      )}
+      {isNewValue && <NewValueRow value={typedValue} onPress={() => selectOption(typedValue)} />}
+    </>
+  );
 
   return (
     <>
@@ -70,25 +90,17 @@ export function OptionList({
         autoFocus={allOptions.length === 0}
       />
       {/* The key returns the list to its top for each query. */}
-      <ScrollView key={query} keyboardShouldPersistTaps="handled">
-        {typedValue === '' && recentOptions.length > 0 ? (
-          <>
-            <Caption text={t('options.recent')} />
-            {recentOptions.map(renderOption)}
-            {matches.length > recentOptions.length && <Caption text={t('options.others')} />}
-            {matches.filter((option) => !recentOptions.includes(option)).map(renderOption)}
-          </>
-        ) : (
-          matches.map(renderOption)
-        )}
-        {matches.length === 0 && !isTooLong && (
-          <Caption text={t(isNewValue ? 'options.noMatch' : 'options.empty')} />
-        )}
-        {isNewValue && <NewValueRow value={typedValue} onPress={() => selectOption(typedValue)} />}
-        {isTooLong && (
-          <Notice tone="brand" message={t('errors.tooLong', { maxLength: MAX_TEXT_LENGTH })} />
-        )}
-      </ScrollView>
+      <SectionList
+        key={query}
+        sections={buildSections()}
+        keyExtractor={(option) => option}
+        renderItem={renderOption}
+        renderSectionHeader={({ section }) => section.title && <Caption text={section.title} />}
+        ListFooterComponent={footer}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        stickySectionHeadersEnabled={false}
+        keyboardShouldPersistTaps="handled"
+      />
     </>
   );
 }

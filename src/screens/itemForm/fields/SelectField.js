@@ -32,6 +32,7 @@ export function SelectField({
         onPress={openPicker}
         style={({ pressed }) => [
           getControlStyle({ hasError: Boolean(error) }),
+          styles.control,
           pressed && styles.pressed,
         ]}
       >
@@ -45,6 +46,7 @@ export function SelectField({
 }
 
 const styles = StyleSheet.create({
+  control: { gap: spacing.xs, paddingRight: 10 },
   value: { flex: 1, paddingVertical: spacing.sm },
   pressed: { backgroundColor: colors.background },
 });

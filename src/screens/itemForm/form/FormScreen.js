@@ -38,9 +38,13 @@ export function FormScreen(screenProps) {
   );
 }
 
+export function useFormScroll() {
+  return useContext(FormScrollContext);
+}
+
 /** Marks the position of the field `name` in a FormScreen. */
 export function FieldAnchor({ form, name, style, children }) {
-  const { scrollToView, setFocusedView } = useContext(FormScrollContext);
+  const { scrollToView, setFocusedView } = useFormScroll();
   const viewRef = useRef(null);
   const { firstInvalidField } = form;
 

@@ -91,6 +91,7 @@ export function useItemForm(draftKey, initialDraft) {
     setValues: (changes) => updateValues(() => changes),
     getError,
     validateFields,
+    resetValidation: () => validateFields([]),
     submitForm,
   };
 }

@@ -10,8 +10,8 @@ import { colors, radii, spacing, tones } from '../../../constants/theme';
 const TILE_SIZE = 68;
 const TILE_GAP = 10;
 
-/** Thumbnails in display order. `onAdd` adds a tile, drawn in `addColor`, that stays in view. */
-export function PhotoStrip({ photos, selectedId, addColor, onSelect, onAdd }) {
+/** Thumbnails in display order. `onAdd` adds a tile that stays in view; `color` is its icon's. */
+export function PhotoStrip({ photos, selectedId, color, onSelect, onAdd }) {
   const { t } = useTranslation('itemForm');
   const scrollViewRef = useRef(null);
   const visibleIndex = selectedId
@@ -42,14 +42,21 @@ export function PhotoStrip({ photos, selectedId, addColor, onSelect, onAdd }) {
           />
         ))}
       </ScrollView>
+      {!onAdd && photos.length === 0 && (
+        <View aria-hidden style={styles.emptyTile}>
+          <AppText variant="caption" color={color}>
+            {t('photos.cover')}
+          </AppText>
+        </View>
+      )}
       {onAdd && (
         <Pressable
           role="button"
           aria-label={t('photos.add')}
           onPress={onAdd}
-          style={({ pressed }) => [styles.addTile, pressed && styles.pressed]}
+          style={({ pressed }) => [styles.emptyTile, pressed && styles.pressed]}
         >
-          <Plus size={28} color={addColor} />
+          <Plus size={28} color={color} />
         </Pressable>
       )}
     </View>
@@ -94,7 +101,7 @@ const styles = StyleSheet.create({
   tile: { marginRight: TILE_GAP, borderRadius: radii.sm, overflow: 'hidden' },
   caption: { position: 'absolute', right: 0, bottom: 0, left: 0, paddingBottom: 2 },
   selection: { borderWidth: 3, borderColor: colors.brand, borderRadius: radii.sm },
-  addTile: {
+  emptyTile: {
     width: TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
