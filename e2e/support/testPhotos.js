@@ -18,17 +18,19 @@ image.transpose(Image.Transpose.ROTATE_90).save(sys.stdout.buffer, "JPEG", exif=
 
 const INSPECT_SCRIPT = `
 import io, json, sys
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageChops
 image = Image.open(io.BytesIO(sys.stdin.buffer.read()))
-red, green, blue = (band.point(lambda value: 255 * (value < 128)) for band in image.split())
+red, green, blue = image.split()
+def get_box(band):
+    return [round(edge, -1) for edge in band.point(lambda value: value > 128).getbbox()]
 json.dump({
     "size": image.size,
     "gpsTagCount": len(image.getexif().get_ifd(ExifTags.IFD.GPSInfo)),
     "metadataSegments": [
         name for name, data in image.applist if not data.startswith((b"JFIF", b"ICC_PROFILE"))
     ],
-    "circleBox": [round(edge, -1) for edge in green.getbbox()],
-    "redBox": [round(edge, -1) for edge in blue.getbbox()],
+    "circleBox": get_box(ImageChops.invert(green)),
+    "redBox": get_box(ImageChops.subtract(red, blue)),
 }, sys.stdout)
 `;
 
