@@ -20,7 +20,9 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
     database["OPTIONS"] = {
         "connect_timeout": 5,
         # Without lock_timeout, writers queued behind one business would occupy the whole pool.
-        "options": "-c lock_timeout=5s",
+        # At the default random_page_cost, meant for spinning disks, PostgreSQL sorts all of a large
+        # business's remaining views for each sync page instead of reading the page from the index.
+        "options": "-c lock_timeout=5s -c random_page_cost=1.1",
         "pool": {"min_size": 1, "max_size": 10, "timeout": 10},
         **database.get("OPTIONS", {}),
     }
