@@ -50,6 +50,14 @@ test('an unfinished item is listed with its photo after a restart', async ({ pag
     .toMatchObject([{ model: 'Kelly 28', photos: [{ blobKey: expect.any(String) }] }]);
 });
 
+test('opening More below a long form scrolls its fields into view', async ({ page }) => {
+  await startItem(page, 'Car');
+
+  await expandMore(page);
+
+  await expect(page.getByLabel('Notes')).toBeInViewport();
+});
+
 test('existing stock added with an earlier date shows its real age', async ({ page }) => {
   await startItem(page, 'Bag');
   await fillAttributes(page, 'Hermès', 'Kelly 28');

@@ -242,7 +242,7 @@ test('Edit Item states', async ({ page, dealer, marketplace, signIn, captureScre
   await getButton(page, 'Save Changes').click();
   await captureScreen('edit-item-no-photo');
 
-  await marketplace.recordSale(item);
+  await marketplace.recordSale(await dealer.getItem(item.id));
   await expect(getText(page, 'Already sold')).toBeVisible();
   await captureScreen('edit-item-already-sold');
 });

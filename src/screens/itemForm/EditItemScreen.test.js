@@ -71,6 +71,17 @@ describe('saving', () => {
     });
   });
 
+  it('warns that the old price still applies while offline', async () => {
+    const { apiClient, receiveChanges } = await openEditItem();
+    apiClient.setOffline(true);
+    await receiveChanges({});
+    await typeText(PRICE_LABEL, '105000');
+
+    await pressButton('Save Changes');
+
+    expect(screen.getByText(/Shoppers can still buy at the old price/)).toBeOnTheScreen();
+  });
+
   it('sends an earlier date added as the start of that local day', async () => {
     const { getSentOperations } = await openEditItem();
     await pressButton(/^More/);

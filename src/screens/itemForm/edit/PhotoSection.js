@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.lg,
     marginBottom: spacing.xs,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.md,
     backgroundColor: colors.background,
   },
   titleRow: {

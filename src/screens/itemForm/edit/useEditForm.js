@@ -11,7 +11,7 @@ import { useItemForm } from '../form/useItemForm';
 
 /** The form of `item` as it was when the screen opened. `saveChanges` sends only what changed. */
 export function useEditForm(item, refusalId) {
-  const { t } = useTranslation('itemForm');
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const syncEngine = useSyncEngine();
   const inputFormat = useInputFormat();
@@ -24,19 +24,15 @@ export function useEditForm(item, refusalId) {
   });
   const form = useItemForm(draftKey, initialDraft);
 
-  function showSavedToast(changedFields) {
-    const isOldPriceLive =
-      'ownPrice' in changedFields && item.status === 'listed' && syncEngine.getState().isOffline;
-    showToast({ message: t(isOldPriceLive ? 'common:priceChangedOffline' : 'edit.saved') });
-  }
-
   async function saveChanges() {
     const { fields, previousFields } = buildItemUpdate(form.draft, inputFormat, Date.now());
     const isSaved = await form.submitForm(() =>
       syncEngine.updateItem(item.id, fields, previousFields),
     );
     if (!isSaved) return;
-    if (Object.keys(fields).length > 0) showSavedToast(fields);
+    const isOldPriceLive =
+      'ownPrice' in fields && item.status === 'listed' && syncEngine.getState().isOffline;
+    if (isOldPriceLive) showToast({ message: t('priceChangedOffline') });
     navigation.goBack();
   }
 
