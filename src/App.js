@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastHost } from './components/ToastHost';
+import { KeyboardProvider } from './context/KeyboardContext';
 import { ServicesContext } from './context/ServicesContext';
 import { SessionProvider } from './context/SessionContext';
 import { ToastProvider } from './context/ToastContext';
@@ -21,12 +22,14 @@ export function App({ services, apiClient }) {
         <StatusBar style="light" />
         <ErrorBoundary onError={SplashScreen.hide}>
           <ServicesContext value={{ ...services, apiClient }}>
-            <ToastProvider>
-              <SessionProvider>
-                <RootNavigator onReady={SplashScreen.hide} />
-              </SessionProvider>
-              <ToastHost />
-            </ToastProvider>
+            <KeyboardProvider>
+              <ToastProvider>
+                <SessionProvider>
+                  <RootNavigator onReady={SplashScreen.hide} />
+                </SessionProvider>
+                <ToastHost />
+              </ToastProvider>
+            </KeyboardProvider>
           </ServicesContext>
         </ErrorBoundary>
       </SafeAreaProvider>

@@ -1,13 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { colors, radii, spacing } from '../constants/theme';
+import { useKeyboardHeight } from '../context/KeyboardContext';
 
 // Leaves the header of the screen behind in view.
 const TOP_MARGIN = 72;
@@ -30,10 +31,11 @@ function useSlideInStyle() {
 export function BottomSheet({ title, onClose, isTall = false, footer, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const slideInStyle = useSlideInStyle();
   const insetSpacing = {
     marginTop: insets.top + TOP_MARGIN,
-    paddingBottom: insets.bottom + spacing.md,
+    paddingBottom: Math.max(keyboardHeight, insets.bottom) + spacing.md,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
@@ -46,11 +48,7 @@ export function BottomSheet({ title, onClose, isTall = false, footer, children }
       aria-label={title}
       onRequestClose={() => onClose()}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={styles.backdrop}
-      >
+      <View onAccessibilityEscape={() => onClose()} style={styles.backdrop}>
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -73,7 +71,7 @@ export function BottomSheet({ title, onClose, isTall = false, footer, children }
           )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }

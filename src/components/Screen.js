@@ -1,7 +1,17 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../constants/theme';
+import { useKeyboardHeight } from '../context/KeyboardContext';
+
+/** How far the keyboard extends above the tab bar, or above the bottom inset without one. */
+function useKeyboardOverlap() {
+  const insets = useSafeAreaInsets();
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  return Math.max(useKeyboardHeight() - (tabBarHeight ?? insets.bottom), 0);
+}
 
 /**
  * A screen's frame: `header`, the content and a `footer` for the main action, clear of the safe
@@ -19,15 +29,14 @@ export function Screen({
   ...scrollViewProps
 }) {
   const insets = useSafeAreaInsets();
+  const keyboardOverlap = useKeyboardOverlap();
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   const bottomInset = { paddingBottom: insets.bottom + spacing.md };
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // The keyboard covers the bottom inset, so the padding for that inset may slide behind it.
-      keyboardVerticalOffset={-insets.bottom}
-      style={[styles.fill, { backgroundColor }]}
+    <View
+      testID="screen"
+      style={[styles.fill, { backgroundColor, paddingBottom: keyboardOverlap }]}
     >
       {header}
       <View style={[styles.fill, sideInsets]}>
@@ -44,7 +53,7 @@ export function Screen({
         )}
         {footer && <View style={[styles.footer, bottomInset, footerStyle]}>{footer}</View>}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

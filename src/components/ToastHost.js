@@ -4,10 +4,13 @@ import Toast from 'react-native-toast-message';
 
 import { AppText } from './AppText';
 import { colors, radii, shadows, sizes, spacing } from '../constants/theme';
+import { useKeyboardHeight } from '../context/KeyboardContext';
 
 // Clears the tab bar and the buttons of a screen's footer.
 const BOTTOM_OFFSET = 72;
 
+// The library's pan responder takes over any touch that moves by 2 points, as a thumb often does.
+// `cancelable={false}` keeps the touch, so a tap dismisses the toast in place of a swipe.
 function ToastMessage({ message, Icon, action }) {
   function handleActionPress() {
     Toast.hide();
@@ -15,7 +18,14 @@ function ToastMessage({ message, Icon, action }) {
   }
 
   return (
-    <View role="status" style={styles.toast}>
+    <Pressable
+      role="status"
+      accessible={false}
+      tabIndex={-1}
+      cancelable={false}
+      onPress={() => Toast.hide()}
+      style={styles.toast}
+    >
       <Icon size={20} color={colors.textOnDark} />
       <AppText variant="small" color={colors.textOnDark} style={styles.message}>
         {message}
@@ -23,6 +33,7 @@ function ToastMessage({ message, Icon, action }) {
       {action && (
         <Pressable
           role="button"
+          cancelable={false}
           onPress={handleActionPress}
           style={({ pressed }) => [styles.action, pressed && styles.pressed]}
         >
@@ -31,7 +42,7 @@ function ToastMessage({ message, Icon, action }) {
           </AppText>
         </Pressable>
       )}
-    </View>
+    </Pressable>
   );
 }
 
@@ -41,17 +52,24 @@ const TOAST_CONFIG = { info: ({ isVisible, props }) => isVisible && <ToastMessag
 /** Draws the toasts of `useToast`. Mount it once, after the navigator. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS.
+  const bottom = Math.max(useKeyboardHeight(), insets.bottom);
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      type="info"
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-    />
+    <View testID="toast-host" style={[styles.host, { bottom }]}>
+      <Toast
+        config={TOAST_CONFIG}
+        type="info"
+        position="bottom"
+        bottomOffset={BOTTOM_OFFSET}
+        avoidKeyboard={false}
+        swipeable={false}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  host: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   toast: {
     minHeight: 56,
     alignSelf: 'stretch',
