@@ -2,9 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { colors, radii, sizes, spacing } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
 /** Puts `label` above a control, and `error`, or else `hint`, below it. */
 export function FormField({ label, hint, error, style, children, ...viewProps }) {
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]} {...viewProps}>
       {label && (

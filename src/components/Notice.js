@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { radii, spacing, tones } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
 /** A tinted message within a screen. `tone` is a key of `tones`. */
 export function Notice({ message, tone = 'warning', Icon = TriangleAlert, style }) {
   const { color, backgroundColor } = tones[tone];
+  useAnnouncement(message);
   return (
     <View accessible role="alert" style={[styles.notice, { backgroundColor }, style]}>
       <Icon size={18} color={color} />

@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, shadows, sizes, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { IconBadge } from '../IconBadge';
@@ -16,9 +16,7 @@ export function NoticeCard({ Icon, tone, title, subject, message, action, onDism
   const { t } = useTranslation('sync');
   const insets = useSafeAreaInsets();
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility([title, subject, message].join('\n'));
-  }, [title, subject, message]);
+  useAnnouncement([title, subject, message].join('\n'));
 
   return (
     <View
