@@ -23,6 +23,7 @@ export function AppText({
         weight && { fontWeight: fontWeights[weight] },
         isCentered && styles.centered,
         isTabular && styles.tabular,
+        textProps.adjustsFontSizeToFit && styles.fitted,
         style,
       ]}
       {...textProps}
@@ -32,5 +33,7 @@ export function AppText({
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
+  // iOS does not scale lineHeight to fit, so a frame rounded below it yields the minimum font size.
+  fitted: { lineHeight: undefined },
   tabular: { fontVariant: ['tabular-nums'] },
 });
