@@ -7,7 +7,10 @@ import { FormField, getControlStyle } from '../../components/FormField';
 import { colors, spacing } from '../../constants/theme';
 import { CODE_LENGTH, parseCode } from '../../domain/accountInput';
 
-/** A box for each digit, drawn over one input, so that autofill and paste fill them all. */
+/**
+ * A box for each digit, drawn over one input, so that autofill and paste fill them all. The boxes
+ * cover the caret: `caretHidden` would also remove Android's Paste menu.
+ */
 export function CodeField({ code, error, onChangeCode, onSubmitEditing }) {
   const { t } = useTranslation('auth');
   const [isFocused, setIsFocused] = useState(false);
@@ -22,7 +25,6 @@ export function CodeField({ code, error, onChangeCode, onSubmitEditing }) {
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
-          caretHidden
           onChangeText={(text) => onChangeCode(parseCode(text, code))}
           onSubmitEditing={onSubmitEditing}
           onFocus={() => setIsFocused(true)}
