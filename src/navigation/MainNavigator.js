@@ -15,7 +15,12 @@ const Stack = createNativeStackNavigator();
 const STOCK_SCREENS = [
   { name: 'Tabs', component: TabNavigator },
   { name: 'ItemDetail', component: ItemDetailScreen },
-  { name: 'PhotoViewer', component: PhotoViewerScreen, options: { animation: 'fade' } },
+  {
+    name: 'PhotoViewer',
+    component: PhotoViewerScreen,
+    // On iOS 26 a swipe anywhere goes back by default, which competes with panning a zoomed photo.
+    options: { animation: 'fade', fullScreenGestureEnabled: false },
+  },
   ...ITEM_FORM_SCREENS,
   ...SETTINGS_SCREENS,
 ];
