@@ -9,6 +9,9 @@ from rest_framework.authtoken.models import Token
 from accounts.live import get_token_group_name, publish_after_commit
 from accounts.models import DeviceToken, Member
 
+# Every request runs this query, so it is built once and read without get()'s extra clauses.
+TOKENS_WITH_BUSINESS = DeviceToken.objects.select_related("member__business")
+
 
 def hash_token_key(key: str) -> str:
     # A key has 160 random bits, so the hash needs no salt or key stretching.
@@ -24,11 +27,7 @@ def issue_token(member: Member) -> str:
 
 def find_token(key: str) -> DeviceToken | None:
     """Load the token with its member and business in one query."""
-    tokens = DeviceToken.objects.select_related("member__business")
-    try:
-        return tokens.get(key_hash=hash_token_key(key))
-    except DeviceToken.DoesNotExist:
-        return None
+    return next(iter(TOKENS_WITH_BUSINESS.filter(key_hash=hash_token_key(key))), None)
 
 
 @transaction.atomic

@@ -6,6 +6,9 @@ from accounts.models import BusinessStatus
 from stock.models import Item, PickList, PickListVersion
 from stock.models.items import IS_PUBLISHED
 
+# Every pull runs this query, so it is built once and read without first()'s extra clauses.
+PICK_LIST_VERSIONS = PickListVersion.objects.values_list("number", flat=True)
+
 
 def list_visible_items() -> QuerySet[Item]:
     """The items that shoppers can see and buy."""
@@ -13,7 +16,7 @@ def list_visible_items() -> QuerySet[Item]:
 
 
 def get_pick_list_version() -> int:
-    return PickListVersion.objects.values_list("number", flat=True).first() or 0
+    return next(iter(PICK_LIST_VERSIONS.all()), 0)
 
 
 def serialize_pick_lists() -> list[dict[str, Any]]:
