@@ -17,7 +17,7 @@ function assertNotEmpty(methodName, array) {
  */
 export function createFakeStorage({ capacityBytes = ANDROID_DEFAULT_CAPACITY_BYTES } = {}) {
   const values = new Map();
-  const stats = { storedBytes: 0, writtenBytes: 0, writeCount: 0 };
+  const stats = { storedBytes: 0, writtenBytes: 0 };
   let remainingWriteCount = Infinity;
   let isDiskFull = false;
 
@@ -34,7 +34,6 @@ export function createFakeStorage({ capacityBytes = ANDROID_DEFAULT_CAPACITY_BYT
   function beginWrite(key) {
     remainingWriteCount -= 1;
     if (remainingWriteCount < 0) throw new Error(`Process killed before the write of ${key}`);
-    stats.writeCount += 1;
   }
 
   function removeValue(key) {

@@ -1,6 +1,7 @@
 import { dropDatabaseConnections, interruptPush, killApiWorkers } from './faults';
-import { indexItemsById, launchPhone, recordLiveMessages } from './phoneFixture';
+import { launchPhone, recordLiveMessages } from './phoneFixture';
 import { setUpProductionStack } from './stackFixture';
+import { indexItemsById } from '../fakes/indexItemsById';
 import { createDealer } from '../harness/dealerAccounts';
 import { waitUntil } from '../harness/waitUntil';
 

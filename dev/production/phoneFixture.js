@@ -2,32 +2,22 @@
 
 import { randomUUID } from 'node:crypto';
 
-import WebSocket from 'ws';
-
 import { createApiClient } from '../../src/api/apiClient';
 import { createSyncEngine } from '../../src/sync/syncEngine';
 import { systemClock } from '../../src/sync/systemClock';
 import { buildItemFields } from '../fakes/factories';
 import { createFakePhotoFiles } from '../fakes/fakePhotoFiles';
 import { createFakeStorage } from '../fakes/fakeStorage';
+import { indexItemsById } from '../fakes/indexItemsById';
+import { NodeWebSocket } from '../fakes/NodeWebSocket';
 import { getSamplePhoto } from '../harness/samplePhoto';
 import { waitUntil } from '../harness/waitUntil';
 
-// Node 20 has no WebSocket. Unlike a phone's, that of `ws` throws an error that has no listener.
-globalThis.WebSocket = class extends WebSocket {
-  constructor(url) {
-    super(url);
-    this.on('error', () => {});
-  }
-};
+globalThis.WebSocket = NodeWebSocket;
 
 const cleanups = [];
 
 afterEach(() => Promise.all(cleanups.splice(0).map((cleanUp) => cleanUp())));
-
-export function indexItemsById(items) {
-  return Object.fromEntries(items.map((item) => [item.id, item]));
-}
 
 /**
  * Runs the app's sync engine as `dealer`, and waits for its first sync. Pass an earlier phone's

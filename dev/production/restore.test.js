@@ -4,8 +4,9 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 
 import { DEPLOY_DIRECTORY } from './deployFiles';
-import { indexItemsById, launchPhone } from './phoneFixture';
+import { launchPhone } from './phoneFixture';
 import { setUpProductionStack } from './stackFixture';
+import { indexItemsById } from '../fakes/indexItemsById';
 import { createDealer, signInDealer } from '../harness/dealerAccounts';
 import { getServerProcessOptions, runManagementCommand } from '../harness/django';
 
