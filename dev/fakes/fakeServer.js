@@ -23,7 +23,7 @@ function findConflict(item, operation) {
 }
 
 /**
- * One business's stock behind /sync and /photos, in memory. It validates no field and borrows the
+ * One business's stock behind /sync and /photos, in memory. It validates no field and reuses the
  * app's own reducer, so only dev/simulation shows that the app agrees with the real server.
  */
 export function createFakeServer({ items = [], itemViews = [], pickLists = [] } = {}) {

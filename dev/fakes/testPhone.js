@@ -36,6 +36,7 @@ export async function launchPhone({
     photoFiles,
     clock,
     member,
+    logError: jest.fn(),
     onBusinessChange: jest.fn(),
     onUnauthorized: jest.fn(),
     onBusinessInactive: jest.fn(),

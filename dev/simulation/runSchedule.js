@@ -1,8 +1,7 @@
 import { launchSimulatedPhone } from './simulatedPhone';
 import { sellItem, STEPS } from './steps';
+import { MAX_RETRY_DELAY_MS } from '../../src/sync/backoff';
 import { createDealer } from '../harness/dealerAccounts';
-
-const MAX_BACKOFF_MS = 60_000;
 
 /** Runs one step. Resolves to the operations that the phone acknowledged or holds afterwards. */
 async function runStep(context) {
@@ -22,7 +21,7 @@ async function convergePhones(phones) {
   for (const phone of phones) {
     phone.storage.revive();
     await phone.sync();
-    await phone.clock.advance(MAX_BACKOFF_MS);
+    await phone.clock.advance(MAX_RETRY_DELAY_MS);
     const { uploads } = phone.engine.getState();
     for (const photoId of uploads.keys()) await phone.engine.retryUpload(photoId);
     await phone.sync();

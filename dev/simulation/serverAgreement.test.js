@@ -1,19 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import { WebSocket } from 'ws';
-
 import { createApiClient } from '../../src/api/apiClient';
 import { createSyncEngine } from '../../src/sync/syncEngine';
 import { buildItemFields } from '../fakes/factories';
 import { createFakeClock } from '../fakes/fakeClock';
 import { createFakePhotoFiles } from '../fakes/fakePhotoFiles';
 import { createFakeStorage } from '../fakes/fakeStorage';
+import { NodeWebSocket } from '../fakes/NodeWebSocket';
 import { createDealer } from '../harness/dealerAccounts';
 import { startTestServer } from '../harness/testServer';
 import { waitUntil } from '../harness/waitUntil';
 
-// ws throws an error event that has no listener. A phone's WebSocket ignores it.
-global.WebSocket = jest.fn((url) => new WebSocket(url).on('error', () => {}));
+globalThis.WebSocket = NodeWebSocket;
 
 let server;
 let dealer;
@@ -70,7 +68,7 @@ function updateItem(fields) {
   return engine.updateItem(item.id, fields, Object.fromEntries(previousEntries));
 }
 
-test.each([
+it.each([
   ['a new car', () => engine.createItem(randomUUID(), buildItemFields({ ownPrice: 50 }))],
   ['a new bag', () => engine.createItem(randomUUID(), buildItemFields({ category: 'bag' }))],
   ['a price change', () => updateItem({ ownPrice: 1999 })],
@@ -80,6 +78,7 @@ test.each([
     'untrimmed text',
     () => updateItem({ brand: '\u3000Tudor\u00a0', notes: '\u0085Boxed\u001f\n' }),
   ],
+  ['a NUL and a lone surrogate', () => updateItem({ model: 'Day\0tona', notes: 'Boxed \ud83d' })],
   ['a take-off', () => engine.takeOffItems([item.id])],
   ['an undo', async () => engine.undoTakeOff(await engine.takeOffItems([item.id]))],
 ])('the item shown after %s equals the one that the server confirms', async (_, runAction) => {
@@ -92,7 +91,7 @@ test.each([
   expect(getPredictableFields(shownItem)).toEqual(getPredictableFields(serverItem));
 });
 
-test('300 offline take-offs reach the server', async () => {
+it('300 offline take-offs reach the server', async () => {
   const items = [item, ...(await dealer.createItems(Array(299).fill({})))];
   await engine.takeOffItems(items.map(({ id }) => id));
 
@@ -102,7 +101,7 @@ test('300 offline take-offs reach the server', async () => {
   expect(statuses).toEqual(Array(300).fill('offShelf'));
 });
 
-test('a sale is announced without a poll', async () => {
+it('a sale is announced without a poll', async () => {
   const listener = jest.fn();
   engine.subscribeToMarketplaceEvents(listener);
   await engine.start();
@@ -112,7 +111,7 @@ test('a sale is announced without a poll', async () => {
   expect(await waitForCall(listener)).toMatchObject([[{ type: 'sold', item: { id: item.id } }]]);
 });
 
-test('a revoked token ends the session without a poll', async () => {
+it('a revoked token ends the session without a poll', async () => {
   await engine.start();
   await dealer.createListedItem();
   await waitUntil('the live socket is ready', () => engine.getState().items.length === 2);
@@ -122,7 +121,7 @@ test('a revoked token ends the session without a poll', async () => {
   expect(await waitForCall(callbacks.onUnauthorized)).toEqual([]);
 });
 
-test('a suspension is reported and keeps the queue', async () => {
+it('a suspension is reported and keeps the queue', async () => {
   await engine.takeOffItems([item.id]);
   await server.marketplace.updateBusiness(dealer.business.id, { status: 'suspended' });
 
@@ -132,7 +131,7 @@ test('a suspension is reported and keeps the queue', async () => {
   expect(engine.getState().operations).toHaveLength(1);
 });
 
-test('the server answers a ping', async () => {
+it('the server answers a ping', async () => {
   const onMessage = jest.fn();
   const socket = apiClient.openLiveSocket({ onMessage, onClose: jest.fn() });
   await waitForCall(onMessage);

@@ -16,6 +16,11 @@ export async function launchSimulatedPhone({ apiUrl, dealer, clockOffsetMs, onPu
   const storage = createFakeStorage();
   const photoFiles = createFakePhotoFiles();
   const clock = createFakeClock(Date.now() + clockOffsetMs);
+  let unexpectedError = null;
+
+  function logError(message, error) {
+    if (!storage.isKilled()) unexpectedError ??= new Error(message, { cause: error });
+  }
 
   async function launchEngine() {
     phone.engine = await createSyncEngine({
@@ -25,6 +30,7 @@ export async function launchSimulatedPhone({ apiUrl, dealer, clockOffsetMs, onPu
       clock,
       createId: randomUUID,
       random: () => 0.5,
+      logError,
       member: dealer.member,
       business: dealer.business,
     });
@@ -35,6 +41,7 @@ export async function launchSimulatedPhone({ apiUrl, dealer, clockOffsetMs, onPu
   /** Lets the engine run until it waits for the network, and relaunches it after a kill. */
   async function waitUntilIdle() {
     await flushPromises();
+    if (unexpectedError) throw unexpectedError;
     if (!storage.isKilled()) return;
     await phone.engine.stop();
     network.abandonRequests();

@@ -60,7 +60,7 @@ afterAll(async () => {
   await server.stop();
 });
 
-test('every phone ends equal to the server', () =>
+it('every phone ends equal to the server', () =>
   checkProperty(({ serverState, phoneStates }) => {
     const visibleItems = serverState.items.filter(({ deleted }) => !deleted);
     for (const { items, viewCounts, operations } of phoneStates) {
@@ -73,18 +73,18 @@ test('every phone ends equal to the server', () =>
     }
   }));
 
-test('every action was applied once or reported to the dealer', () =>
+it('every action was applied once or reported to the dealer', () =>
   checkProperty((result) => {
     expect(listServerEffects(result)).toEqual(listExpectedEffects(result));
   }));
 
-test('every photo arrived', () =>
+it('every photo arrived', () =>
   checkProperty(({ serverState }) => {
     const photos = serverState.items.flatMap((item) => (item.deleted ? [] : item.photos));
     expect(photos.filter(({ blobKey }) => blobKey === null)).toEqual([]);
   }));
 
-test('no item was sold while off shelf', () =>
+it('no item was sold while off shelf', () =>
   checkProperty((result) => {
     expect(listSalesAfterWithdrawal(result)).toEqual([]);
     expect(listUnlistedSaleEvents(result)).toEqual([]);

@@ -1,4 +1,5 @@
 import { createEmitter } from './emitter';
+import { isAccessError } from './errors';
 
 /** Broadcasts the errors that end a member's access, so that no caller has to handle them. */
 export function createAccessErrorMonitor() {
@@ -7,7 +8,7 @@ export function createAccessErrorMonitor() {
 
   function reportError(error) {
     if (error.status === 401) unauthorizedError = error;
-    if (error.status === 401 || error.code === 'business_inactive') emitter.emit(error);
+    if (isAccessError(error)) emitter.emit(error);
   }
 
   /** A revoked token stays revoked, so `listener` also gets a 401 from before it subscribed. */

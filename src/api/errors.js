@@ -20,3 +20,12 @@ export class NetworkError extends Error {
     this.name = 'NetworkError';
   }
 }
+
+/** Whether `error` ends the member's access: a revoked token, or a business that is not active. */
+export function isAccessError(error) {
+  return error.status === 401 || error.code === 'business_inactive';
+}
+
+export function isRequestError(error) {
+  return error instanceof ApiError || error instanceof NetworkError;
+}

@@ -1,17 +1,15 @@
 import { getLastEventId } from './applyOperations';
 import { getOperationPhotoIds } from './photoCleanup';
 import { assertFitsInBatch } from './pushBatch';
-
-// Python's str.strip() also removes the information separators and NEL, which trim() keeps.
-const OUTER_WHITESPACE = /^[\s\u001c-\u001f\u0085]+|[\s\u001c-\u001f\u0085]+$/g;
+import { cleanMultilineText } from '../domain/textInput';
 
 /**
- * Returns `fields` as a restart would read them, with all text trimmed. The server trims too, so an
- * untrimmed value would make the dealer's next edit look stale.
+ * Returns `fields` as a restart would read them, with all text as the server would store it. Any
+ * difference would make the dealer's next edit look stale.
  */
 const normalizeFields = (fields) =>
   JSON.parse(JSON.stringify(fields), (_, value) =>
-    typeof value === 'string' ? value.replace(OUTER_WHITESPACE, '') : value,
+    typeof value === 'string' ? cleanMultilineText(value) : value,
   );
 
 /** The dealer's changes to items. Each resolves to its operations, once they are on disk. */

@@ -30,6 +30,14 @@ describe('createItem', () => {
     expect(phone.getItem(itemId)).toMatchObject({ brand: 'Audi', materials: ['Steel'] });
   });
 
+  it('removes a NUL and a lone surrogate, which the server would reject', async () => {
+    const phone = await launchOfflinePhone();
+
+    const { itemId } = await phone.addItem({ model: 'A\u00004', notes: 'Boxed \ud83d' });
+
+    expect(phone.getItem(itemId)).toMatchObject({ model: 'A4', notes: 'Boxed' });
+  });
+
   it('rejects an operation that no push could carry', async () => {
     const phone = await launchOfflinePhone({ items: [item] });
 

@@ -25,5 +25,7 @@ export function createLocalActions({ photos, drafts, refusals, queue, runExclusi
         await queue.remove(clientIds.filter((clientId) => refusals.getAll()[clientId]));
         await refusals.remove(clientIds);
       }),
+
+    discardUnreadableOperations: () => runExclusive(queue.removeUnreadable),
   };
 }

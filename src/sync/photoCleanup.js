@@ -19,6 +19,8 @@ function collectReferencedPhotoIds({ confirmed, queue, refusals, drafts }) {
  * only after a complete pull: until then, the item that needs a file may not be in the store.
  */
 export async function removeUnreferencedPhotos(store) {
+  // An unreadable operation may refer to any file.
+  if (store.queue.getUnreadableCount() > 0) return;
   const photoIds = store.photos.listUnpinnedIds();
   if (photoIds.length === 0) return;
   const referencedIds = collectReferencedPhotoIds(store);

@@ -2,6 +2,9 @@ import { findMarketplaceEvents } from './marketplaceEvents';
 import { selectBatch } from './pushBatch';
 import { getItemName } from '../domain/itemName';
 
+// The same body would get these errors again. Any other error can be transient.
+const BODY_ERROR_CODES = ['validation_error', 'payload_too_large'];
+
 /** Returns one record for each item in `results`, with all of its answered, queued operations. */
 function buildItemRecords(store, results) {
   const queuedIds = new Set(store.queue.getOperations().map(({ clientId }) => clientId));
@@ -20,8 +23,9 @@ function findItemName(store, operation, result) {
   const createOperation = [operation, ...refusedOperations].find(
     ({ type, itemId }) => type === 'createItem' && itemId === operation.itemId,
   );
-  const source = result.item ?? createOperation?.fields;
-  return source ? getItemName(source) : '';
+  const source =
+    result.item ?? createOperation?.fields ?? store.confirmed.getItem(operation.itemId);
+  return source?.brand ? getItemName(source) : '';
 }
 
 async function saveRefusal(store, operation, result, now) {
@@ -55,10 +59,24 @@ async function saveResults(store, batch, results, now) {
   return marketplaceEvents;
 }
 
+/**
+ * Resolves to `{ batch, results }` for `batch` or its first part. A body that the server refuses
+ * whole would block the queue, so it is halved until it is accepted or one operation is rejected.
+ */
+async function sendBatch(apiClient, batch) {
+  try {
+    const { results } = await apiClient.pushOperations(batch);
+    return { batch, results };
+  } catch (error) {
+    if (!BODY_ERROR_CODES.includes(error.code)) throw error;
+    if (batch.length === 1) return { batch, results: [{ outcome: 'rejected', item: null }] };
+    return sendBatch(apiClient, selectBatch(batch, Math.floor(batch.length / 2)));
+  }
+}
+
 /** Sends one batch of the queue and stores the results. Resolves to `{ marketplaceEvents }`. */
 export async function pushNextBatch({ apiClient, store, clock }) {
-  const batch = selectBatch(store.queue.getOperations());
-  const { results } = await apiClient.pushOperations(batch);
+  const { batch, results } = await sendBatch(apiClient, selectBatch(store.queue.getOperations()));
   const marketplaceEvents = await store.runExclusive(() =>
     saveResults(store, batch, results, clock.now()),
   );

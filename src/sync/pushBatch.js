@@ -18,9 +18,9 @@ function groupByItem(operations) {
   return [...operationsByItemId.values()];
 }
 
-function sliceToLimits(operations) {
+function sliceToLimits(operations, maxCount) {
   let totalLength = 0;
-  return operations.slice(0, MAX_OPERATION_COUNT).filter((operation) => {
+  return operations.slice(0, maxCount).filter((operation) => {
     totalLength += JSON.stringify(operation).length;
     return totalLength <= MAX_JSON_LENGTH;
   });
@@ -30,9 +30,9 @@ function sliceToLimits(operations) {
  * Returns the operations of the next push. A push is one transaction, so the operations of an item
  * go together: a relist sent without the take-off that follows it would put the item on sale.
  */
-export function selectBatch(queuedOperations) {
+export function selectBatch(queuedOperations, maxCount = MAX_OPERATION_COUNT) {
   const operations = groupByItem(queuedOperations).flat();
-  const batch = sliceToLimits(operations);
+  const batch = sliceToLimits(operations, maxCount);
   const splitItemId = operations[batch.length]?.itemId;
   const wholeItemBatch = batch.filter(({ itemId }) => itemId !== splitItemId);
   return wholeItemBatch.length > 0 ? wholeItemBatch : batch;

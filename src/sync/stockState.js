@@ -46,6 +46,7 @@ export function createStockState(getContext) {
     lastSyncedAt: store.confirmed.getLastSyncedAt(),
     hasDownloaded: store.confirmed.getLastSyncedAt() !== null,
     operations: store.queue.getOperations(),
+    unreadableOperationCount: store.queue.getUnreadableCount(),
     refusals: readRefusals(store),
     drafts: store.drafts.getAll(),
     localPhotoIds: store.photos.getIds(),

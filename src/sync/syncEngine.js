@@ -19,6 +19,7 @@ export async function createSyncEngine({
   clock,
   createId,
   random = Math.random,
+  logError = console.warn,
   member,
   business: initialBusiness,
   onBusinessChange,
@@ -48,7 +49,7 @@ export async function createSyncEngine({
     onChange: handleStoreChange,
   });
 
-  const context = { apiClient, store, stockState, clock, random, canSync };
+  const context = { apiClient, store, stockState, clock, random, logError, canSync };
   const { requestSync, cancelTimer } = createScheduler({
     ...context,
     shouldPoll: () => isForeground,
@@ -129,7 +130,7 @@ export async function createSyncEngine({
     if (isForeground) requestSync();
   }
 
-  // The system's report never blocks a sync, whose outcome has the last word on `isOffline`.
+  // The system's report never blocks a sync, whose outcome then overwrites `isOffline`.
   function setNetworkConnected(isConnected) {
     if (isConnected) liveConnection.skipBackoff();
     else stockState.setState({ isOffline: true });

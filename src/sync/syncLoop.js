@@ -1,7 +1,7 @@
 import { removeUnreferencedPhotos } from './photoCleanup';
 import { pullNextPage } from './pull';
 import { pushNextBatch } from './push';
-import { NetworkError } from '../api/errors';
+import { isRequestError, NetworkError } from '../api/errors';
 
 async function exchangeChanges(context) {
   const { store, stockState, canSync, onBusiness, onMarketplaceEvents } = context;
@@ -24,13 +24,15 @@ async function exchangeChanges(context) {
  * photo files. Resolves to whether the sync succeeded.
  */
 export async function runSync(context) {
-  const { stockState } = context;
+  const { stockState, canSync, logError } = context;
   stockState.setState({ isSyncing: true });
   try {
     await exchangeChanges(context);
     stockState.setState({ isSyncing: false, hasSyncFailed: false });
     return true;
   } catch (error) {
+    // After `stop()`, the closed store rejects a late reply by design.
+    if (!isRequestError(error) && canSync()) logError('Sync failed', error);
     const isOffline = error instanceof NetworkError;
     stockState.setState({ isSyncing: false, hasSyncFailed: true, isOffline });
     return false;

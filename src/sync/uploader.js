@@ -1,5 +1,6 @@
 import { getRetryDelayMs } from './backoff';
 import { createPendingUploadsSelector } from './pendingUploads';
+import { isRequestError } from '../api/errors';
 
 const MAX_CONCURRENT_UPLOADS = 2;
 const MAX_FAILURE_COUNT = 5;
@@ -24,6 +25,7 @@ export function createUploader({
   stockState,
   clock,
   random,
+  logError,
   canUpload,
   requestSync,
 }) {
@@ -99,8 +101,10 @@ export function createUploader({
     const { signal } = task.controller;
     try {
       await sendPhoto(task, signal);
-    } catch {
-      if (!signal.aborted) await handleFailure(task, signal);
+    } catch (error) {
+      if (signal.aborted) return;
+      if (!isRequestError(error)) logError(`Upload of photo ${task.photoId} failed`, error);
+      await handleFailure(task, signal);
       return;
     }
     if (signal.aborted) return;

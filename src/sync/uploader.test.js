@@ -218,3 +218,13 @@ it('drops a photo whose file is missing from the local photos', async () => {
   expect(phone.getState().localPhotoIds.size).toBe(0);
   expect(listUploadStates(phone)).toEqual([]);
 });
+
+it('logs a file that cannot be read', async () => {
+  const { phone, photoIds } = await addItemOffline();
+  const error = new Error('I/O error');
+  jest.spyOn(phone.photoFiles, 'read').mockRejectedValue(error);
+
+  await phone.goOnline();
+
+  expect(phone.logError.mock.calls).toEqual([[`Upload of photo ${photoIds[0]} failed`, error]]);
+});

@@ -1,6 +1,11 @@
 const PREFIX = 'operations/';
 
-/** The operations that the server has not answered, each under a key with its sequence number. */
+const isReadable = ({ operation }) => typeof operation?.clientId === 'string';
+
+/**
+ * The operations that the server has not answered, each under a key with its sequence number. An
+ * unreadable one keeps its key until `removeUnreadable`, so every launch tries to read it again.
+ */
 export async function openOperationQueue(memberStorage, { storedKeys, onItemChange }) {
   const sequenceNumbers = storedKeys
     .filter((key) => key.startsWith(PREFIX))
@@ -8,7 +13,9 @@ export async function openOperationQueue(memberStorage, { storedKeys, onItemChan
     .sort((first, second) => first - second);
   const keys = sequenceNumbers.map((sequenceNumber) => PREFIX + sequenceNumber);
   const storedOperations = await memberStorage.read(keys);
+  const storedEntries = keys.map((key, index) => ({ key, operation: storedOperations[index] }));
 
+  let unreadableEntries = storedEntries.filter((entry) => !isReadable(entry));
   let lastSequenceNumber = sequenceNumbers.at(-1) ?? 0;
   let entries;
   let operations;
@@ -46,11 +53,18 @@ export async function openOperationQueue(memberStorage, { storedKeys, onItemChan
     removedEntries.forEach(({ operation }) => onItemChange(operation.itemId));
   }
 
-  setEntries(
-    keys
-      .map((key, index) => ({ key, operation: storedOperations[index] }))
-      .filter(({ operation }) => operation !== null),
-  );
+  async function removeUnreadable() {
+    await removeKeys(unreadableEntries);
+    unreadableEntries = [];
+  }
 
-  return { getOperations: () => operations, append, remove };
+  setEntries(storedEntries.filter(isReadable));
+
+  return {
+    getOperations: () => operations,
+    getUnreadableCount: () => unreadableEntries.length,
+    append,
+    remove,
+    removeUnreadable,
+  };
 }

@@ -47,7 +47,7 @@ export function createWeeklyViews(memberStorage, name) {
     }
   }
 
-  /** Drops old weeks from memory and returns their keys. The latest weeks outlive a wrong clock. */
+  /** Drops old weeks from memory and returns their keys. Keeps the latest even if `now` is wrong. */
   function evictExpiredWeeks(now) {
     const expiredWeekStarts = [...weeks.keys()]
       .sort()
