@@ -10,7 +10,8 @@ const KeyboardContext = createContext(0);
 
 /**
  * Tracks the keyboard for the whole app. KeyboardAvoidingView reacts only to events after it
- * mounts, so it ignores a keyboard that stays open from the previous screen.
+ * mounts, so it ignores a keyboard that stays open from the previous screen. It also animates the
+ * layout on iOS, where a scroll to the focused field is then clamped to the old viewport.
  */
 export function KeyboardProvider({ children }) {
   const insets = useSafeAreaInsets();
@@ -18,10 +19,7 @@ export function KeyboardProvider({ children }) {
 
   useEffect(() => {
     const subscriptions = [
-      Keyboard.addListener(SHOW_EVENT, (event) => {
-        Keyboard.scheduleLayoutAnimation(event);
-        setReportedHeight(event.endCoordinates.height);
-      }),
+      Keyboard.addListener(SHOW_EVENT, (event) => setReportedHeight(event.endCoordinates.height)),
       Keyboard.addListener(HIDE_EVENT, () => setReportedHeight(0)),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());

@@ -11,6 +11,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { colors, spacing } from '../../constants/theme';
+import { useKeyboardHeight } from '../../context/KeyboardContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import { parseApplication } from '../../domain/accountInput';
@@ -23,6 +24,7 @@ export function ApplyScreen({ navigation, route }) {
   const { t } = useTranslation('auth');
   const { apiClient } = useServices();
   const { signIn } = useSession();
+  const isKeyboardOpen = useKeyboardHeight() > 0;
   const scrollViewRef = useRef(null);
   const fieldsOffsetRef = useRef(0);
   const [values, setValues] = useState(EMPTY_VALUES);
@@ -55,16 +57,25 @@ export function ApplyScreen({ navigation, route }) {
     fieldsOffsetRef.current = layout.y + layout.height;
   }
 
+  function scrollToFields() {
+    scrollViewRef.current.scrollTo({ y: fieldsOffsetRef.current });
+  }
+
+  function handleViewportLayout() {
+    if (isKeyboardOpen) scrollToFields();
+  }
+
   function handleSubmit() {
     Keyboard.dismiss();
     setAreErrorsVisible(true);
-    if (errors) scrollViewRef.current.scrollTo({ y: fieldsOffsetRef.current });
+    if (errors) scrollToFields();
     else sendRequest(() => submitApplication(verifiedCode).catch(handleSubmitError));
   }
 
   return (
     <Screen
       ref={scrollViewRef}
+      onLayout={handleViewportLayout}
       header={<ScreenHeader title={t('apply.title')} onBack={navigation.goBack} />}
       footer={
         <>
