@@ -63,7 +63,9 @@ class ApplicationSerializer(VerificationSerializer):
         source="registration_no",
         max_length=MAX_REGISTRATION_NO_LENGTH,
     )
-    sectors = serializers.ListField(child=serializers.ChoiceField(Sector.values), min_length=1)
+    sectors = serializers.ListField(
+        child=serializers.ChoiceField(Sector.values), min_length=1, max_length=len(Sector)
+    )
 
 
 class BusinessSerializer(serializers.Serializer[Any]):

@@ -142,6 +142,7 @@ def test_field_is_normalized(submit_application, field, value, expected):
         ("registrationNo", "1" * 65, ["max_length"]),
         ("registrationNo", "ß" * 33, ["max_length"]),
         ("sectors", [], ["min_length"]),
+        ("sectors", ["boats"] * 10, ["max_length"]),
         ("sectors", "bags", ["not_a_list"]),
         ("sectors", ["bags", "boats"], {"1": ["invalid_choice"]}),
     ],

@@ -48,7 +48,9 @@ class CarDetailsSerializer(serializers.Serializer[Any]):
 
 class LuxuryDetailsSerializer(serializers.Serializer[Any]):
     boxContents = serializers.ListField(
-        source="box_contents", child=serializers.ChoiceField(BoxContent.choices)
+        source="box_contents",
+        child=serializers.ChoiceField(BoxContent.choices),
+        max_length=len(BoxContent),
     )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:

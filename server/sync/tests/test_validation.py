@@ -54,6 +54,7 @@ def test_shared_validation_case(member_client, time_machine, case):
         ("photoIds", [1], {"0": ["invalid"]}),
         ("carDetails", None, ["required"]),
         ("carDetails", [], {"nonFieldErrors": ["invalid"]}),
+        ("luxuryDetails", {"boxContents": [0] * 7}, {"boxContents": ["max_length"]}),
         ("createdAt", "yesterday", ["invalid"]),
         ("createdAt", "0001-01-01T00:00:00Z", ["min_value"]),
         ("createdAt", "9999-12-31T23:59:59-12:00", ["overflow"]),
