@@ -1,4 +1,6 @@
-"""Settings for pytest. Django prefixes the database name with `test_`."""
+"""Settings for pytest."""
+
+import secrets
 
 from dev.settings import *
 
@@ -10,3 +12,9 @@ REST_FRAMEWORK["TEST_REQUEST_DEFAULT_FORMAT"] = "json"
 
 # Race tests hold one connection per thread.
 DATABASES["default"]["OPTIONS"]["pool"] = False
+DATABASES["default"]["TEST"] = {
+    # With a fixed name, a second run would drop the database of one that is in progress.
+    "NAME": f"lotbook_test_{secrets.token_hex(6)}",
+    "CHARSET": "UTF8",
+    "TEMPLATE": "template0",
+}

@@ -5,6 +5,9 @@ from psycopg import errors, sql
 
 from dev.database import connect_to_maintenance_database, get_database_name
 
+# A cluster initialized in the C locale defaults to SQL_ASCII, where varchar(n) counts bytes.
+CREATE_STATEMENT = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
+
 
 class Command(BaseCommand):
     help = "Create the database at DATABASE_URL if it does not exist."
@@ -16,7 +19,7 @@ class Command(BaseCommand):
             if connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
                 return
             try:
-                connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
+                connection.execute(CREATE_STATEMENT.format(sql.Identifier(name)))
             except errors.InsufficientPrivilege as error:
                 role = connection.info.user
                 raise CommandError(
