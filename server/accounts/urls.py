@@ -9,6 +9,6 @@ urlpatterns = [
     path("applications", views.ApplicationView.as_view()),
     path("business", views.BusinessView.as_view()),
     path("members", views.MemberListView.as_view()),
-    path("members/<uuid:member_id>", views.MemberView.as_view()),
-    path("members/<uuid:member_id>/join", views.MemberJoinView.as_view()),
+    path("members/<any_case_uuid:member_id>", views.MemberView.as_view()),
+    path("members/<any_case_uuid:member_id>/join", views.MemberJoinView.as_view()),
 ]

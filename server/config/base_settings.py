@@ -133,6 +133,7 @@ SPECTACULAR_SETTINGS = {
     "VERSION": "1.0.0",
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "PATH_CONVERTER_OVERRIDES": {"any_case_uuid": {"type": "string", "format": "uuid"}},
     # Keeps enums inline: the default hook cannot name two different enums called `status`.
     "POSTPROCESSING_HOOKS": [],
 }

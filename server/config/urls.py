@@ -1,7 +1,10 @@
 from django.contrib import admin
-from django.urls import include, path
+from django.urls import include, path, register_converter
 
+from config.api.converters import CaseInsensitiveUUIDConverter
 from config.api.health import HealthView
+
+register_converter(CaseInsensitiveUUIDConverter, "any_case_uuid")
 
 urlpatterns = [
     path("health", HealthView.as_view()),

@@ -5,10 +5,11 @@ from uuid import UUID
 
 from rest_framework import serializers
 
+from config.api.converters import CaseInsensitiveUUIDConverter
 from config.api.fields import UtcDateTimeField
 
 EARLIEST_TIMESTAMP = datetime(1900, 1, 1, tzinfo=UTC)
-UUID_PATTERN = re.compile(r"[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}")
+UUID_PATTERN = re.compile(CaseInsensitiveUUIDConverter.regex)
 
 
 class StrictUUIDField(serializers.UUIDField):

@@ -70,6 +70,10 @@ def test_repeated_upload_returns_the_same_key_and_stores_nothing(
     assert list_stored_files(media_root) == stored_files
 
 
+def test_photo_id_in_the_path_may_be_upper_case(member_client, photo_id):
+    assert upload_photo(member_client, str(photo_id).upper()).status_code == 200
+
+
 def test_upload_of_an_unknown_photo_gets_404(member_client):
     assert upload_photo(member_client, generate_id()).status_code == 404
 
