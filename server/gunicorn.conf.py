@@ -1,6 +1,10 @@
 import os
+from contextlib import suppress
 
 from config.base_settings import LOGGING
+
+MAX_DISCARDED_BYTES = 64 * 1024 * 1024
+DISCARD_CHUNK_BYTES = 64 * 1024
 
 wsgi_app = "config.wsgi:application"
 # Loads the settings once, so that a missing variable stops start-up before any worker forks.
@@ -20,3 +24,15 @@ logconfig_dict = {
     **LOGGING,
     "loggers": {"gunicorn.access": {"propagate": True}, "gunicorn.error": {"propagate": True}},
 }
+
+
+def post_request(worker, request, environ, response):
+    """Discard the unread body after an early response, such as a 401 or a 413.
+
+    gunicorn would close the connection, and a client that is still sending would get a reset
+    instead of the response.
+    """
+    if 0 < int(environ.get("CONTENT_LENGTH") or 0) <= MAX_DISCARDED_BYTES:
+        with suppress(OSError):
+            while environ["wsgi.input"].read(DISCARD_CHUNK_BYTES):
+                pass

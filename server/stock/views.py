@@ -28,7 +28,7 @@ class PhotoView(APIView):
     @document_errors(InvalidPhotoError)
     def put(self, request: Request, id: UUID) -> Response:
         """Upload the JPEG of a photo that an item names. A repeat returns the same key."""
-        content = read_limited_body(request.stream, MAX_PHOTO_BYTES) if request.stream else b""
+        content = read_limited_body(request, MAX_PHOTO_BYTES)
         blob_key = store_photo(get_request_member(request).business_id, id, content)
         return Response({"blobKey": blob_key})
 
