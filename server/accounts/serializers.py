@@ -1,10 +1,8 @@
 """Request validation, and the OpenAPI shapes of the responses that accounts.selectors builds."""
 
-import re
 from collections.abc import Callable
 from typing import Any
 
-from django.core.validators import validate_email
 from rest_framework import serializers
 
 from accounts import normalization
@@ -16,16 +14,10 @@ from accounts.models import (
     MemberRole,
     Sector,
 )
+from accounts.validators import validate_plain_email
 from config.api.fields import TextField
 
 MAX_TYPED_CODE_LENGTH = 64
-
-
-def validate_plain_email(email: str) -> None:
-    """Also reject quoted, encoded and non-ASCII forms, which mail servers rewrite or refuse."""
-    validate_email(email)
-    if not email.isascii() or re.search(r'["?\[]', email):
-        raise serializers.ValidationError("email must be a plain ASCII address.", code="invalid")
 
 
 class NormalizedTextField(TextField):

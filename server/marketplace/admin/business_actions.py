@@ -1,7 +1,6 @@
 from typing import Any
 
 from django import forms
-from django.core.validators import validate_email
 from django.http import QueryDict
 
 from accounts import normalization
@@ -15,6 +14,7 @@ from accounts.models import (
     Sector,
 )
 from accounts.services.members import add_member
+from accounts.validators import validate_plain_email
 from marketplace.admin.base import ActionForm
 from marketplace.admin.fields import MarginField, NormalizedTextField
 from marketplace.admin.formatting import format_margin, format_sectors, format_status
@@ -155,7 +155,7 @@ class AddMemberForm(BusinessActionForm):
         normalization.normalize_email,
         label="E-mail address",
         max_length=MAX_EMAIL_LENGTH,
-        validators=[validate_email],
+        validators=[validate_plain_email],
     )
     role = forms.ChoiceField(choices=MemberRole, initial=MemberRole.STAFF, widget=forms.RadioSelect)
 

@@ -4,8 +4,9 @@ from typing import Any
 from django import forms
 from django.utils import dateformat, timezone
 
+from accounts.normalization import normalize_identifier
 from marketplace.admin.base import ActionForm
-from marketplace.admin.fields import CountField
+from marketplace.admin.fields import CountField, NormalizedTextField
 from stock.limits import MAX_ORDER_ID_LENGTH, MAX_VIEW_COUNT
 from stock.models import Item, ItemStatus
 from stock.pricing import format_price
@@ -38,7 +39,9 @@ class RecordSaleForm(ItemActionForm):
         "marketplace at once, and the dealer is told in the app and by e-mail."
     )
 
-    order_id = forms.CharField(label="Order number", max_length=MAX_ORDER_ID_LENGTH)
+    order_id = NormalizedTextField(
+        normalize_identifier, label="Order number", max_length=MAX_ORDER_ID_LENGTH
+    )
     # The price on the page when it was opened, so that a later change refuses the sale.
     retail_price = forms.IntegerField(widget=forms.HiddenInput)
 

@@ -7,6 +7,7 @@ from string import ascii_lowercase
 from django.db.models import Q, QuerySet
 
 from accounts.models import Business
+from accounts.normalization import normalize_identifier
 from stock.limits import MAX_SHORT_TEXT_LENGTH
 from stock.models import Item, Sale
 from stock.serializers.fields import parse_uuid
@@ -17,7 +18,7 @@ OPTIONAL_SEPARATOR = "[ -]?"
 
 def search_items(items: QuerySet[Item], query: str) -> QuerySet[Item]:
     """Match an item id, else an order id, else every word of `query`."""
-    query = query.strip()
+    query = normalize_identifier(query)
     if not query:
         return items
     if item_id := parse_uuid(query):

@@ -17,6 +17,7 @@ from stock.models import Item, ItemStatus
 from stock.pricing import format_price
 
 VISIBLE_WEEK_COUNT = 8
+PRIVATE_FIELD_NAMES = ("notes", "document")
 
 
 class CappedPaginator(Paginator[Item]):
@@ -68,6 +69,11 @@ class ItemAdmin(ActionAdmin[Item]):
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Item]:
         return Item.objects.defer("document").prefetch_related("business", "photos")
+
+    def lookup_allowed(self, lookup: str, value: str, request: HttpRequest) -> bool:
+        # By default, a query parameter can filter on any column, which reveals its content.
+        is_private = any(name in PRIVATE_FIELD_NAMES for name in lookup.split("__"))
+        return not is_private and super().lookup_allowed(lookup, value, request)
 
     def get_search_results(
         self, request: HttpRequest, queryset: QuerySet[Item], search_term: str

@@ -58,6 +58,15 @@ def test_sale_is_logged_with_the_operator(admin_client, admin_user, member):
     assert entry.change_message == "Recorded the sale of order A-7 at SGD 115,000."
 
 
+@pytest.mark.parametrize("typed_order_id", [" A-7 ", "Ａ－７", "\u202aA-7\u202c"])
+def test_sale_is_stored_under_the_normalized_order_id(admin_client, member, typed_order_id):
+    item = create_item(member)
+
+    submit_sale(admin_client, item, typed_order_id)
+
+    assert item.sales.get().order_id == "A-7"
+
+
 @pytest.mark.parametrize("state", ["offShelf", "sold", "uploading", "deleted"])
 def test_sale_of_an_invisible_item_is_refused(admin_client, member, state):
     item = create_item(member, state)

@@ -34,7 +34,17 @@ def test_list_shows_prices_in_major_units(admin_client, car):
 
 
 @pytest.mark.parametrize(
-    "query", ["kelly hermes", "HERMÈS", "凯莉", "sjk1234a", "SJK-1234", "katong kelly", "ORDER-1"]
+    "query",
+    [
+        "kelly hermes",
+        "HERMÈS",
+        "凯莉",
+        "sjk1234a",
+        "SJK-1234",
+        "katong kelly",
+        "ORDER-1",
+        "ｏｒｄｅｒ－１",
+    ],
 )
 def test_search_finds_the_item(admin_client, car, sold_bag, query):
     assert list_rows(admin_client, LIST_URL, q=query) == [sold_bag]
@@ -75,6 +85,11 @@ def test_page_omits_the_private_notes(admin_client, member):
     item = create_item(member, notes="Bought for 70,000")
 
     assertNotContains(admin_client.get(get_admin_url(item)), "Bought for")
+
+
+@pytest.mark.parametrize("lookup", ["notes__contains", "document__contains"])
+def test_list_cannot_be_filtered_by_the_private_notes(admin_client, lookup):
+    assert admin_client.get(LIST_URL, {lookup: "Bought for"}).status_code == 400
 
 
 def test_dealer_text_is_escaped(admin_client):

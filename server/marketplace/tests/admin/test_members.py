@@ -17,6 +17,13 @@ def test_added_member_has_a_normalized_email(admin_client, business):
     assert business.members.get().email == "sales@dealer.example"
 
 
+@pytest.mark.parametrize("email", ["sales", '"sales"@dealer.example', "sales@车行.example"])
+def test_address_that_cannot_sign_in_is_refused(admin_client, business, email):
+    response = submit_action(admin_client, business, "add-member", email=email, role="owner")
+
+    assert response.context["form"].has_error("email", "invalid")
+
+
 def test_member_of_another_business_cannot_be_added(admin_client, business):
     email = MemberFactory().email
 
