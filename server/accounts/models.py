@@ -2,7 +2,7 @@ import uuid
 
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
-from django.db.models import Q
+from django.db.models import Func, Q, Value
 from django.db.models.functions import Lower, Trim, Upper
 from django.utils import timezone
 
@@ -44,6 +44,14 @@ class Business(models.Model):
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
     name = models.CharField(max_length=MAX_BUSINESS_NAME_LENGTH)
     registration_no = models.CharField("registration number", max_length=MAX_REGISTRATION_NO_LENGTH)
+    # Duplicates are compared by this, so that "202612345-K" equals "202612345K".
+    registration_key = models.GeneratedField(
+        expression=Func(
+            "registration_no", Value("[ ./–-]"), Value(""), Value("g"), function="regexp_replace"
+        ),
+        output_field=models.TextField(),
+        db_persist=True,
+    )
     sectors = ArrayField(models.CharField(max_length=16, choices=Sector))
     status = models.CharField(max_length=16, choices=BusinessStatus, default=BusinessStatus.PENDING)
     margin_pct = models.DecimalField(
@@ -57,7 +65,7 @@ class Business(models.Model):
 
     class Meta:
         verbose_name_plural = "businesses"
-        indexes = [models.Index(fields=["registration_no"], name="business_registration_no")]
+        indexes = [models.Index(fields=["registration_key"], name="business_registration_key")]
         constraints = [
             models.CheckConstraint(name="business_name_not_blank", condition=~Q(name="")),
             models.CheckConstraint(
@@ -83,8 +91,8 @@ class Business(models.Model):
                 name="business_currency_valid", condition=Q(currency__regex=r"^[A-Z]{3}$")
             ),
             models.UniqueConstraint(
-                name="business_approved_registration_no_unique",
-                fields=["registration_no"],
+                name="business_approved_registration_key_unique",
+                fields=["registration_key"],
                 condition=Q(status__in=APPROVED_STATUSES),
             ),
         ]

@@ -29,16 +29,16 @@ def apply_business_decision(
         raise ValidationError({"marginPct": ["Activation requires marginPct."]}, code="required")
     if business.is_active and business.activated_at is None:
         business.activated_at = timezone.now()
-    save_decision(business)
+    save_business(business, ["status", "margin_pct", "activated_at"])
     if is_status_changed:
         queue_decision_mail(business, is_reactivation=is_reactivation)
     notify_business_changed(business.id)
 
 
-def save_decision(business: Business) -> None:
+def save_business(business: Business, field_names: list[str]) -> None:
     # The constraint decides: two applications with one number are approved under different locks.
     try:
-        business.save(update_fields=["status", "margin_pct", "activated_at"])
+        business.save(update_fields=field_names)
     except IntegrityError as error:
         if isinstance(error.__cause__, UniqueViolation):
             raise DuplicateRegistrationError from error

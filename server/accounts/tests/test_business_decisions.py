@@ -53,6 +53,15 @@ def test_approval_refuses_an_approved_registration_number(pending_business, othe
         apply_business_decision(pending_business, status="active", margin_pct=Decimal(15))
 
 
+@pytest.mark.parametrize("registration_no", ["202612345-K", "2026 12345 K", "2026/12345.K"])
+def test_approval_ignores_separators_in_a_duplicate_registration_number(registration_no):
+    BusinessFactory(registration_no="202612345K")
+    duplicate = BusinessFactory(pending=True, registration_no=registration_no)
+
+    with pytest.raises(DuplicateRegistrationError):
+        apply_business_decision(duplicate, status="active", margin_pct=Decimal(15))
+
+
 @pytest.mark.parametrize("other_status", ["pending", "rejected"])
 def test_approval_ignores_unapproved_duplicates(pending_business, other_status):
     BusinessFactory(registration_no=pending_business.registration_no, status=other_status)

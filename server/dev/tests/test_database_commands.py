@@ -18,7 +18,9 @@ def database_name(monkeypatch):
 
 def list_database_names():
     with connect_to_maintenance_database() as maintenance_connection:
-        return [name for (name,) in maintenance_connection.execute("SELECT datname FROM pg_database")]
+        return [
+            name for (name,) in maintenance_connection.execute("SELECT datname FROM pg_database")
+        ]
 
 
 @pytest.mark.parametrize("run_count", [1, 2])

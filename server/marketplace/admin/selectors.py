@@ -10,12 +10,13 @@ from stock.selectors import list_visible_items
 
 def list_businesses() -> QuerySet[Any]:
     """Annotates `has_duplicate`: another business has the same registration number."""
-    duplicates = Business.objects.filter(registration_no=OuterRef("registration_no"))
+    duplicates = Business.objects.filter(registration_key=OuterRef("registration_key"))
     return Business.objects.annotate(has_duplicate=Exists(duplicates.exclude(id=OuterRef("id"))))
 
 
 def list_duplicates(business: Business) -> QuerySet[Business]:
-    return Business.objects.filter(registration_no=business.registration_no).exclude(id=business.id)
+    businesses = Business.objects.filter(registration_key=business.registration_key)
+    return businesses.exclude(id=business.id)
 
 
 def list_applications() -> QuerySet[Any]:

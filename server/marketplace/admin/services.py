@@ -2,10 +2,10 @@
 
 from uuid import UUID
 
-from django.db import IntegrityError, transaction
+from django.db import transaction
 
-from accounts.errors import DuplicateRegistrationError
 from accounts.revisions import lock_business, notify_business_changed
+from accounts.services.businesses import save_business
 from config.api.errors import ApiError
 
 
@@ -26,8 +26,5 @@ def update_business_details(
     business.registration_no = registration_no
     business.sectors = sectors
     business.currency = currency
-    try:
-        business.save(update_fields=["name", "registration_no", "sectors", "currency"])
-    except IntegrityError as error:
-        raise DuplicateRegistrationError from error
+    save_business(business, ["name", "registration_no", "sectors", "currency"])
     notify_business_changed(business.id)

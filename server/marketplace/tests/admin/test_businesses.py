@@ -55,8 +55,10 @@ class TestApplicationRow:
 
         assertContains(admin_client.get(url), "2 Mar 2026, 00:30")
 
-    def test_flags_a_duplicate_registration_no(self, admin_client, url, business):
-        BusinessFactory(pending=True, registration_no=business.registration_no)
+    @pytest.mark.parametrize("registration_no", ["202612345K", "202612345-K"])
+    def test_flags_a_duplicate_registration_no(self, admin_client, url, registration_no):
+        BusinessFactory(registration_no="202612345K")
+        BusinessFactory(pending=True, registration_no=registration_no)
 
         assertContains(admin_client.get(url), "Duplicate")
 
