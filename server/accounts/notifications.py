@@ -5,14 +5,15 @@ from datetime import timedelta
 from django.conf import settings
 from django.core.mail import EmailMessage
 
+from accounts.formatting import format_margin, format_sectors
 from accounts.mail import queue_mail
-from accounts.models import Business, BusinessStatus, Member, Sector
+from accounts.models import Business, BusinessStatus, Member
 from accounts.selectors import list_owner_emails
 
 DECISION_MAILS: dict[str, tuple[str, str]] = {
     BusinessStatus.ACTIVE: (
         "Your Lotbook account is active",
-        "{name} is approved to sell on the marketplace, with a margin of {margin_pct:g}%.\n\n"
+        "{name} is approved to sell on the marketplace, with a margin of {margin}.\n\n"
         "Open Lotbook and photograph an item to list it.",
     ),
     BusinessStatus.REJECTED: (
@@ -32,7 +33,7 @@ DECISION_MAILS: dict[str, tuple[str, str]] = {
 }
 REACTIVATION_MAIL = (
     "Your Lotbook account is active again",
-    "{name} can sell on the marketplace again, with a margin of {margin_pct:g}%.\n\n"
+    "{name} can sell on the marketplace again, with a margin of {margin}.\n\n"
     "Your items are still off the shelf. Open Lotbook and relist the ones you still have.",
 )
 
@@ -58,7 +59,7 @@ def queue_application_mail(owner: Member) -> None:
             "A new application is waiting in the back office.\n\n"
             f"Business: {business.name}\n"
             f"Registration number: {business.registration_no}\n"
-            f"Sectors: {', '.join(str(Sector(sector).label) for sector in business.sectors)}\n"
+            f"Sectors: {format_sectors(business.sectors)}\n"
             f"Applicant: {owner.email}\n"
             f"Business ID: {business.id}\n"
         ),
@@ -67,7 +68,7 @@ def queue_application_mail(owner: Member) -> None:
 
 def queue_decision_mail(business: Business, *, is_reactivation: bool) -> None:
     subject, template = REACTIVATION_MAIL if is_reactivation else DECISION_MAILS[business.status]
-    text = template.format(name=business.name, margin_pct=float(business.margin_pct or 0))
+    text = template.format(name=business.name, margin=format_margin(business.margin_pct))
     queue_mail(
         recipients=list_owner_emails(business.id),
         subject=subject,

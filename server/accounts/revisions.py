@@ -28,11 +28,12 @@ def lock_active_business(business_id: UUID) -> Business:
     return business
 
 
-def allocate_revision(business: Business, count: int = 1) -> int:
-    """Allocate `count` consecutive revisions of a locked `business`, and return the last."""
+def allocate_revisions(business: Business, count: int) -> range:
+    """Allocate `count` consecutive revisions of a locked `business`."""
+    first_revision = business.revision + 1
     business.revision += count
     business.save(update_fields=["revision"])
-    return business.revision
+    return range(first_revision, first_revision + count)
 
 
 def notify_business_changed(business_id: UUID) -> None:

@@ -1,7 +1,7 @@
 from celery import shared_task
 
 from stock.exports.tasks import mail_stock_book
-from stock.services import photos
+from stock.services import blob_cleanup
 
 # Celery discovers only this module of the app.
 __all__ = ["delete_unreferenced_blobs", "mail_stock_book"]
@@ -9,4 +9,4 @@ __all__ = ["delete_unreferenced_blobs", "mail_stock_book"]
 
 @shared_task
 def delete_unreferenced_blobs() -> None:
-    photos.delete_unreferenced_blobs()
+    blob_cleanup.delete_unreferenced_blobs()

@@ -6,10 +6,10 @@ from rest_framework import serializers
 from accounts.serializers import BusinessSerializer
 from config.api.fields import TextField
 from stock.errors import Conflict
-from stock.serializers.fields import StrictUUIDField, TimestampField
+from stock.serializers.fields import Fields, StrictUUIDField, TimestampField
 from stock.serializers.item_fields import ChangedItemFieldsSerializer, ItemFieldsSerializer
 from stock.serializers.item_views import ItemViewsSerializer
-from stock.serializers.responses import Fields, ItemSerializer, PickListSerializer
+from stock.serializers.responses import ItemSerializer, PickListSerializer
 from sync.models import Outcome
 
 MAX_OPERATION_COUNT = 100
@@ -82,7 +82,7 @@ def parse_operation(data: dict[str, Any]) -> dict[str, Any]:
 
 
 def _parse_previous_fields(data: dict[str, Any], new_fields: dict[str, Any]) -> dict[str, Any]:
-    """Normalise previous values like new ones, so that two spellings of a value compare equal."""
+    """Normalize previous values like new ones, so that two spellings of a value compare equal."""
     previous_fields = {}
     for name, field in ChangedItemFieldsSerializer().fields.items():
         source = str(field.source)

@@ -10,7 +10,7 @@ from rest_framework.test import APIClient
 
 from accounts.errors import DuplicateRegistrationError
 from accounts.models import Business, DeviceToken
-from accounts.revisions import allocate_revision, lock_business
+from accounts.revisions import allocate_revisions, lock_business
 from accounts.services.businesses import apply_business_decision
 from accounts.tests.factories import BusinessFactory, MemberFactory
 from accounts.tests.helpers import create_member_client, run_concurrently, verify_code
@@ -135,8 +135,8 @@ def test_one_of_two_duplicate_applications_is_approved():
 def test_revision_ranges_do_not_overlap(business):
     @transaction.atomic
     def allocate_two_revisions():
-        return allocate_revision(lock_business(business.id), count=2)
+        return list(allocate_revisions(lock_business(business.id), count=2))
 
-    last_revisions = run_concurrently(*[allocate_two_revisions] * 4)
+    revision_ranges = run_concurrently(*[allocate_two_revisions] * 4)
 
-    assert sorted(last_revisions) == [2, 4, 6, 8]
+    assert sorted(revision_ranges) == [[1, 2], [3, 4], [5, 6], [7, 8]]

@@ -1,4 +1,4 @@
-"""Replays the life of each demo item through the services that phones and the marketplace use."""
+"""Replays each demo item's history through the services that phones and the marketplace use."""
 
 from datetime import date, datetime, timedelta
 from typing import Any
@@ -14,6 +14,7 @@ from stock.models import Item
 from stock.services.item_views import ViewCount, store_item_views
 from stock.services.photos import store_photo
 from stock.services.sales import record_return, record_sale
+from stock.weeks import get_week_start
 from sync.models import Outcome
 from sync.services import apply_operations
 
@@ -102,11 +103,9 @@ def _push_operation(member: Member, operation_type: str, item_id: UUID, **payloa
 
 
 def _store_views(item_id: UUID, last_week_count: int, this_week_count: int) -> None:
-    today = timezone.localdate()
-    week_start = today - timedelta(days=today.weekday())
     store_item_views(
         [
-            ViewCount(item_id, week_start - timedelta(weeks=1), last_week_count),
-            ViewCount(item_id, week_start, this_week_count),
+            ViewCount(item_id, get_week_start(weeks_ago=1), last_week_count),
+            ViewCount(item_id, get_week_start(weeks_ago=0), this_week_count),
         ]
     )

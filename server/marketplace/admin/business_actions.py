@@ -4,6 +4,7 @@ from django import forms
 from django.http import QueryDict
 
 from accounts import normalization
+from accounts.formatting import format_margin, format_sectors
 from accounts.models import (
     MAX_BUSINESS_NAME_LENGTH,
     MAX_EMAIL_LENGTH,
@@ -17,7 +18,7 @@ from accounts.services.members import add_member
 from accounts.validators import validate_plain_email
 from marketplace.admin.base import ActionForm
 from marketplace.admin.fields import MarginField, NormalizedTextField
-from marketplace.admin.formatting import format_margin, format_sectors, format_status
+from marketplace.admin.formatting import format_status
 from marketplace.admin.selectors import list_duplicates
 from marketplace.admin.services import update_business_details
 from marketplace.services import update_business

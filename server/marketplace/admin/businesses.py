@@ -7,6 +7,7 @@ from django.http import HttpRequest
 from django.urls import reverse
 from django.utils.html import format_html
 
+from accounts.formatting import format_margin, format_sectors
 from accounts.models import Business, BusinessStatus
 from marketplace.admin import business_actions, formatting
 from marketplace.admin.base import ActionAdmin
@@ -83,11 +84,11 @@ class BusinessAdmin(ActionAdmin[Business]):
 
     @admin.display(description="Sectors")
     def format_sectors(self, business: Business) -> str:
-        return formatting.format_sectors(business.sectors)
+        return format_sectors(business.sectors)
 
     @admin.display(description="Margin", ordering="margin_pct")
     def format_margin(self, business: Business) -> str:
-        return formatting.format_margin(business.margin_pct)
+        return format_margin(business.margin_pct)
 
     @admin.display(description="Applied", ordering="applied_at")
     def format_applied_at(self, business: Business) -> str:

@@ -1,5 +1,4 @@
 from datetime import datetime
-from decimal import Decimal
 
 from django.contrib.admin.templatetags.admin_urls import admin_urlname
 from django.db.models import Model
@@ -9,7 +8,7 @@ from django.utils import dateformat, timezone
 from django.utils.html import format_html
 from django.utils.safestring import SafeString
 
-from accounts.models import Business, Sector
+from accounts.models import Business
 from stock.models import Item
 
 
@@ -36,11 +35,3 @@ def format_time(moment: datetime) -> str:
 def format_days_since(moment: datetime) -> str:
     day_count = (timezone.now() - moment).days
     return f"{day_count} day{pluralize(day_count)}"
-
-
-def format_margin(margin_pct: Decimal | None) -> str:
-    return "Not agreed" if margin_pct is None else f"{margin_pct.normalize():f}%"
-
-
-def format_sectors(sectors: list[str]) -> str:
-    return ", ".join(str(Sector(sector).label) for sector in sectors)

@@ -1,8 +1,8 @@
-from datetime import date, timedelta
+from datetime import date
 from typing import Any
 
 from django import forms
-from django.utils import dateformat, timezone
+from django.utils import dateformat
 
 from accounts.normalization import normalize_identifier
 from marketplace.admin.base import ActionForm
@@ -13,6 +13,7 @@ from stock.pricing import format_price
 from stock.selectors import list_visible_items
 from stock.services.item_views import ViewCount, store_item_views
 from stock.services.sales import record_return, record_sale
+from stock.weeks import get_week_start
 
 WEEK_LABELS = ["This week", "Last week", "Two weeks ago"]
 
@@ -99,10 +100,9 @@ class RecordReturnForm(ItemActionForm):
 
 
 def list_week_choices() -> list[tuple[str, str]]:
-    today = timezone.localdate()
     choices = []
-    for week_count, label in enumerate(WEEK_LABELS):
-        monday = today - timedelta(weeks=week_count, days=today.weekday())
+    for weeks_ago, label in enumerate(WEEK_LABELS):
+        monday = get_week_start(weeks_ago)
         choices.append((monday.isoformat(), f"{label}, from {dateformat.format(monday, 'l j M')}"))
     return choices
 

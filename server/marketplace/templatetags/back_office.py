@@ -3,6 +3,7 @@ from typing import Any
 from django import template
 from django.urls import reverse
 
+from accounts.formatting import format_sectors
 from marketplace.admin import formatting, selectors
 from stock.pricing import format_price
 
@@ -19,10 +20,9 @@ SECTION_LABELS = {
 
 register = template.Library()
 register.filter(format_price)
+register.filter(format_sectors)
 register.filter(formatting.format_days_since)
 register.filter(formatting.format_link)
-register.filter(formatting.format_sectors)
-register.filter(formatting.format_status)
 register.filter(formatting.format_time)
 register.simple_tag(selectors.get_overview_counts)
 register.simple_tag(selectors.list_applications)

@@ -8,6 +8,8 @@ from rest_framework import serializers
 from config.api.converters import CaseInsensitiveUUIDConverter
 from config.api.fields import UtcDateTimeField
 
+Fields = dict[str, serializers.Field[Any, Any, Any, Any]]
+
 EARLIEST_TIMESTAMP = datetime(1900, 1, 1, tzinfo=UTC)
 UUID_PATTERN = re.compile(CaseInsensitiveUUIDConverter.regex)
 

@@ -12,7 +12,7 @@ from config.api.fields import StrictIntegerField, TextField
 from stock import limits
 from stock.models import BoxContent, Category, Condition
 from stock.models.items import MONTH_PATTERN
-from stock.serializers.fields import StrictUUIDField, TimestampField
+from stock.serializers.fields import Fields, StrictUUIDField, TimestampField
 
 # A month first begins in the Line Islands.
 MAX_UTC_OFFSET = timedelta(hours=14)
@@ -92,7 +92,7 @@ class ItemFieldsSerializer(serializers.Serializer[Any]):
 
 class ChangedItemFieldsSerializer(ItemFieldsSerializer):
     # Not partial=True, which would also make the fields of carDetails optional.
-    def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
+    def get_fields(self) -> Fields:
         fields = super().get_fields()
         for field in fields.values():
             field.required = False

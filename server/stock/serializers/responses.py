@@ -5,9 +5,8 @@ from typing import Any
 from rest_framework import serializers
 
 from stock.models import Actor, Category, Condition, ItemStatus, PickListField
+from stock.serializers.fields import Fields
 from stock.serializers.item_fields import CarDetailsSerializer, LuxuryDetailsSerializer
-
-Fields = dict[str, serializers.Field[Any, Any, Any, Any]]
 
 
 class PhotoSerializer(serializers.Serializer[Any]):

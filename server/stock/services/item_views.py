@@ -6,7 +6,7 @@ from uuid import UUID
 
 from django.db import transaction
 
-from accounts.revisions import allocate_revision, lock_business, notify_business_changed
+from accounts.revisions import allocate_revisions, lock_business, notify_business_changed
 from stock.errors import UnknownItemsError
 from stock.models import Item, ItemViews
 
@@ -47,7 +47,7 @@ def _store_business_views(business_id: UUID, view_counts: set[ViewCount]) -> Non
     changes = view_counts.difference(stored_rows)
     if not changes:
         return
-    first_revision = allocate_revision(business, len(changes)) - len(changes) + 1
+    revisions = allocate_revisions(business, len(changes))
     ItemViews.objects.bulk_create(
         [
             ItemViews(
@@ -57,7 +57,7 @@ def _store_business_views(business_id: UUID, view_counts: set[ViewCount]) -> Non
                 count=change.total,
                 revision=revision,
             )
-            for revision, change in enumerate(sorted(changes), start=first_revision)
+            for revision, change in zip(revisions, sorted(changes), strict=True)
         ],
         update_conflicts=True,
         unique_fields=["item", "week_start"],

@@ -3,13 +3,14 @@
 from datetime import datetime
 
 from accounts.models import Business
-from accounts.revisions import allocate_revision
+from accounts.revisions import allocate_revisions
 from stock.documents import build_item_document
 from stock.records import ItemRecord
 
 
 def save_record(business: Business, record: ItemRecord, updated_at: datetime) -> None:
-    update_derived_fields(record, allocate_revision(business), updated_at)
+    [revision] = allocate_revisions(business, 1)
+    update_derived_fields(record, revision, updated_at)
     # Without force_insert, save() would overwrite another business's item of the same id.
     record.item.save(force_insert=record.item._state.adding)
 

@@ -1,4 +1,3 @@
-from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
@@ -6,14 +5,11 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from accounts.revisions import lock_active_business, notify_business_changed
-from stock.blobs import delete_blob, iterate_blob_key_batches, save_blob
+from stock.blobs import delete_blob, save_blob
 from stock.jpeg import sanitize_jpeg
-from stock.models import Photo, UnreferencedBlob
+from stock.models import Photo
 from stock.records import load_record
 from stock.services.persistence import save_record
-
-# Longer than backups are kept, so that a restored database finds all of its photos.
-UNREFERENCED_BLOB_RETENTION = timedelta(days=35)
 
 
 def store_photo(business_id: UUID, photo_id: UUID, content: bytes) -> str:
@@ -27,25 +23,6 @@ def store_photo(business_id: UUID, photo_id: UUID, content: bytes) -> str:
     if blob_key != new_blob_key:
         delete_blob(new_blob_key)
     return blob_key
-
-
-def delete_unreferenced_blobs() -> None:
-    """Mark each stored blob that no photo references; delete those marked long enough ago.
-
-    It walks the storage, so it also finds the files of an interrupted upload or a restore.
-    """
-    cutoff = timezone.now() - UNREFERENCED_BLOB_RETENTION
-    for blob_keys in iterate_blob_key_batches():
-        photos = Photo.objects.filter(blob_key__in=blob_keys)
-        referenced_keys = set(photos.values_list("blob_key", flat=True))
-        UnreferencedBlob.objects.filter(key__in=referenced_keys).delete()
-        UnreferencedBlob.objects.bulk_create(
-            [UnreferencedBlob(key=key) for key in blob_keys - referenced_keys],
-            ignore_conflicts=True,
-        )
-        for blob in UnreferencedBlob.objects.filter(key__in=blob_keys, detected_at__lte=cutoff):
-            delete_blob(blob.key)
-            blob.delete()
 
 
 @transaction.atomic

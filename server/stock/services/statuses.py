@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from django.utils import timezone
 
 from accounts.models import Business
-from accounts.revisions import allocate_revision
+from accounts.revisions import allocate_revisions
 from stock.errors import Conflict, ItemConflictError
 from stock.models import Actor, Item, ItemStatus, StatusEvent
 from stock.records import ItemRecord, load_records
@@ -81,7 +81,7 @@ def append_status_event(record: ItemRecord, to_status: str, action: Action) -> S
     record.status_events.append(event)
     item.status = to_status
     if to_status == ItemStatus.LISTED:
-        # Not action.at: a slow phone clock or a day offline must not bury the item in the feed.
+        # Not action.at: a slow phone clock or a day offline must not lower the item's feed rank.
         item.listed_at = timezone.now()
     return event
 
@@ -94,9 +94,9 @@ def _append_take_off_event(record: ItemRecord, action: Action) -> StatusEvent:
 
 
 def _take_off_batch(business: Business, records: Collection[ItemRecord]) -> None:
-    first_revision = allocate_revision(business, len(records)) - len(records) + 1
+    revisions = allocate_revisions(business, len(records))
     events = []
-    for revision, record in enumerate(records, start=first_revision):
+    for revision, record in zip(revisions, records, strict=True):
         action = Action(Actor.MARKETPLACE)
         events.append(_append_take_off_event(record, action))
         update_derived_fields(record, revision, action.at)

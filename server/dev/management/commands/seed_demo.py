@@ -30,5 +30,5 @@ def seed_accounts(accounts: Entry) -> None:
         User.objects.create_superuser(**accounts["operator"])
     for entry in accounts["businesses"]:
         seed_business(entry)
-    # The mail about past decisions and sales would bury the sign-in codes in the console.
+    # Sign-in codes are printed to the console, so mail about the seeded history is dropped.
     OutboxMail.objects.all().delete()
