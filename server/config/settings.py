@@ -46,7 +46,9 @@ CHANNEL_LAYERS = {
 }
 CELERY_BROKER_URL = REDIS_URL
 
-TRUSTED_PROXY_COUNT = env.int("TRUSTED_PROXY_COUNT")
+if not (proxy_count := env.str("TRUSTED_PROXY_COUNT").strip()).isdecimal():
+    raise ImproperlyConfigured(f"TRUSTED_PROXY_COUNT must be an integer >= 0, got {proxy_count!r}")
+TRUSTED_PROXY_COUNT = int(proxy_count)
 REST_FRAMEWORK = {**REST_FRAMEWORK, "NUM_PROXIES": TRUSTED_PROXY_COUNT}
 if TRUSTED_PROXY_COUNT > 0:
     SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")

@@ -37,6 +37,12 @@ def test_empty_variable_counts_as_missing():
         load_production_settings({**ENVIRONMENT, "MARKETPLACE_API_KEY": ""})
 
 
+@pytest.mark.parametrize("proxy_count", ["true", "-1"])
+def test_invalid_proxy_count_is_named(proxy_count):
+    with pytest.raises(ImproperlyConfigured, match="TRUSTED_PROXY_COUNT must be an integer"):
+        load_production_settings({**ENVIRONMENT, "TRUSTED_PROXY_COUNT": proxy_count})
+
+
 def test_secret_may_start_with_a_dollar_sign():
     settings = load_production_settings({**ENVIRONMENT, "SECRET_KEY": "$secret"})
 
