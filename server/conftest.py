@@ -1,8 +1,10 @@
 import socket
+from datetime import UTC, datetime
 
 import pytest
 from rest_framework.test import APIClient
 
+from accounts.models import MemberRole
 from accounts.tests.factories import BusinessFactory, MemberFactory
 from accounts.tests.helpers import create_member_client
 
@@ -11,6 +13,13 @@ from accounts.tests.helpers import create_member_client
 def media_root(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path / "media"
     return settings.MEDIA_ROOT
+
+
+@pytest.fixture
+def clock(time_machine):
+    """A frozen clock; advance it with `clock.shift(timedelta)`."""
+    time_machine.move_to(datetime(2026, 3, 2, 4, 0, tzinfo=UTC), tick=False)
+    return time_machine
 
 
 @pytest.fixture
@@ -32,6 +41,16 @@ def anonymous_client(db):
 @pytest.fixture
 def member_client(member):
     return create_member_client(member)
+
+
+@pytest.fixture
+def staff_member(member):
+    return MemberFactory(business=member.business, role=MemberRole.STAFF)
+
+
+@pytest.fixture
+def staff_client(staff_member):
+    return create_member_client(staff_member)
 
 
 @pytest.fixture

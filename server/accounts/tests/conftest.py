@@ -1,29 +1,6 @@
-from datetime import UTC, datetime
-
 import pytest
 from channels.layers import get_channel_layer
 from django.test import override_settings
-
-from accounts.models import MemberRole
-from accounts.tests.factories import MemberFactory
-from accounts.tests.helpers import create_member_client
-
-
-@pytest.fixture
-def clock(time_machine):
-    """A stopped clock; advance it with `clock.shift(timedelta)`."""
-    time_machine.move_to(datetime(2026, 3, 2, 4, 0, tzinfo=UTC), tick=False)
-    return time_machine
-
-
-@pytest.fixture
-def staff_member(member):
-    return MemberFactory(business=member.business, role=MemberRole.STAFF)
-
-
-@pytest.fixture
-def staff_client(staff_member):
-    return create_member_client(staff_member)
 
 
 @pytest.fixture

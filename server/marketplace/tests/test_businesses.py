@@ -1,6 +1,7 @@
 import pytest
 
 from accounts.tests.factories import BusinessFactory, MemberFactory
+from accounts.tests.helpers import get_error
 from stock.selectors import list_visible_items
 from stock.tests.factories import build_create, create_item, create_items
 from stock.tests.helpers import get_document, pull_page, send_push
@@ -29,13 +30,13 @@ def test_activation_of_a_duplicate_registration_number_gets_409(marketplace_clie
 
     response = patch_business(marketplace_client, duplicate, status="active", marginPct=15)
 
-    assert (response.status_code, response.json()["code"]) == (409, "duplicate_registration")
+    assert get_error(response) == (409, "duplicate_registration")
 
 
 def test_unknown_business_gets_404(marketplace_client):
-    assert (
-        patch_business(marketplace_client, BusinessFactory.build(), marginPct=1).status_code == 404
-    )
+    response = patch_business(marketplace_client, BusinessFactory.build(), marginPct=1)
+
+    assert get_error(response) == (404, "not_found")
 
 
 def test_body_without_status_or_margin_gets_400(marketplace_client, business):
@@ -72,7 +73,7 @@ def test_suspension_stops_writes(marketplace_client, member_client, business):
 
     response = send_push(member_client, {"operations": [build_create()]})
 
-    assert (response.status_code, response.json()["code"]) == (403, "business_inactive")
+    assert get_error(response) == (403, "business_inactive")
 
 
 @pytest.mark.parametrize("status", ["suspended", "rejected", "pending"])

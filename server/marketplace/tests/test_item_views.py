@@ -5,6 +5,8 @@ from stock.models import ItemViews
 from stock.tests.factories import create_items, generate_id
 from stock.tests.helpers import build_item_views, put_item_views
 
+pytestmark = pytest.mark.usefixtures("clock")
+
 
 @pytest.fixture
 def item_id(member):

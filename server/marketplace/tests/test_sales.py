@@ -4,12 +4,12 @@ import pytest
 
 from accounts.models import OutboxMail
 from accounts.tests.factories import MemberFactory
+from accounts.tests.helpers import get_error
 from marketplace.services import update_business
 from stock.models import Item
-from stock.tests.factories import apply_operation, build_relist, build_update, create_item
+from stock.tests.factories import apply_operation, build_update, create_item
 from stock.tests.helpers import (
     get_document,
-    get_last_event_id,
     list_transitions,
     pull_page,
     return_item,
@@ -17,18 +17,6 @@ from stock.tests.helpers import (
 )
 
 UNKNOWN_ITEM = Item(id=uuid4(), retail_price=1)
-
-
-def create_relisted_item(member):
-    """An item that was sold under the default order, returned and listed again."""
-    item = create_item(member, "returned")
-    for _ in range(2):
-        apply_operation(member, build_relist(item.id, get_last_event_id(item)))
-    return item
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 class TestSale:
@@ -72,7 +60,7 @@ class TestSale:
         assert sell_item(marketplace_client, create_item(member)).json() == {"status": "sold"}
 
     def test_relisted_item_sells_under_a_new_order(self, member, marketplace_client):
-        item = create_relisted_item(member)
+        item = create_item(member, "relisted")
 
         assert sell_item(marketplace_client, item, "order-2").json() == {"status": "sold"}
 
@@ -122,8 +110,8 @@ class TestReturn:
 
 @pytest.mark.parametrize("send_request", [sell_item, return_item])
 class TestRepeatedRequest:
-    def test_repeat_leaves_a_relisted_item_alone(self, member, marketplace_client, send_request):
-        item = create_relisted_item(member)
+    def test_repeat_does_not_change_a_relisted_item(self, member, marketplace_client, send_request):
+        item = create_item(member, "relisted")
         apply_operation(member, build_update(item.id, ownPrice=(item.own_price, 1)))
         document = get_document(item)
 
@@ -131,8 +119,8 @@ class TestRepeatedRequest:
 
         assert (response.status_code, get_document(item)) == (200, document)
 
-    def test_repeat_leaves_a_later_sale_alone(self, member, marketplace_client, send_request):
-        item = create_relisted_item(member)
+    def test_repeat_does_not_change_a_later_sale(self, member, marketplace_client, send_request):
+        item = create_item(member, "relisted")
         sell_item(marketplace_client, item, "order-2")
         document = get_document(item)
 

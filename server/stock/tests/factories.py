@@ -88,7 +88,11 @@ def apply_operation(member, operation):
 
 
 def create_item(member, state="listed", **fields):
-    """Store an item in `state`: a status, "deleted", or "uploading" for no uploaded photo."""
+    """Store an item in `state`.
+
+    `state` is a status, "deleted", "uploading" (no uploaded photo) or "relisted" (sold under
+    ORDER_ID, returned and listed again).
+    """
     operation = build_create(**fields)
     apply_operation(member, operation)
     item = Item.objects.get(id=operation["itemId"])
@@ -98,10 +102,13 @@ def create_item(member, state="listed", **fields):
         apply_operation(member, build_take_off(item.id))
     if state == "deleted":
         apply_operation(member, build_delete(item.id))
-    if state in ("sold", "returned"):
+    if state in ("sold", "returned", "relisted"):
         record_sale(item.id, ORDER_ID, item.retail_price)
-    if state == "returned":
+    if state in ("returned", "relisted"):
         record_return(item.id, ORDER_ID)
+    if state == "relisted":
+        for _ in range(2):
+            apply_operation(member, build_relist(item.id, item.status_events.last().uuid))
     item.refresh_from_db()
     return item
 

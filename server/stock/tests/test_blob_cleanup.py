@@ -13,11 +13,11 @@ from stock.tests.factories import apply_operation, build_update, create_item, ge
 def run_cleanup(time_machine):
     time_machine.move_to("2027-01-01T00:00:00Z", tick=False)
 
-    def run_after(days):
+    def run_cleanup_after(days):
         time_machine.shift(timedelta(days=days))
         delete_unreferenced_blobs()
 
-    return run_after
+    return run_cleanup_after
 
 
 def count_stored_files(media_root):

@@ -5,6 +5,7 @@ import pytest
 from PIL import ExifTags, Image, ImageCms
 
 from accounts.tests.factories import MemberFactory
+from accounts.tests.helpers import get_error
 from stock.limits import MAX_PHOTO_BYTES
 from stock.tests.factories import build_jpeg, create_item, encode_image, generate_id
 from stock.tests.helpers import pull_page, upload_photo
@@ -101,7 +102,7 @@ def test_upload_of_another_business_photo_gets_404(member_client):
 def test_invalid_photo_gets_400_and_stores_nothing(member_client, photo_id, media_root, content):
     response = upload_photo(member_client, photo_id, content)
 
-    assert (response.status_code, response.json()["code"]) == (400, "invalid_photo")
+    assert get_error(response) == (400, "invalid_photo")
     assert list_stored_files(media_root) == []
 
 
@@ -166,7 +167,7 @@ def test_each_kind_of_jpeg_is_served_in_both_sizes(
     assert Image.open(BytesIO(response.content)).size == (expected_size, expected_size)
 
 
-def test_blob_is_cacheable_for_good(upload_and_download):
+def test_blob_is_cacheable_as_immutable(upload_and_download):
     response = upload_and_download(build_jpeg())
 
     assert response["Cache-Control"] == "public, max-age=31536000, immutable"

@@ -148,7 +148,7 @@ def test_create_on_a_used_item_id_is_rejected(member, member_client, state):
 
 
 @pytest.mark.parametrize("category", ["car", "watch"])
-def test_create_on_another_business_item_id_leaves_that_item_alone(member_client, category):
+def test_create_on_another_business_item_id_does_not_change_that_item(member_client, category):
     other_item = create_item(MemberFactory())
     document = get_document(other_item)
 

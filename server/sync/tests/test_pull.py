@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from accounts.tests.factories import MemberFactory
+from accounts.tests.helpers import get_error
 from marketplace.services import update_business
 from stock.models import PickList
 from stock.services.pick_lists import delete_pick_list, save_pick_list
@@ -78,6 +79,7 @@ class TestItems:
         assert list_item_ids(pull_page(member_client, cursor)) == [item_ids[2], item_ids[0]]
 
 
+@pytest.mark.usefixtures("clock")
 class TestItemViews:
     def test_new_count_resends_no_item(self, member, member_client, marketplace_client):
         item_views = build_item_views(create_item(member).id, 12)
@@ -197,7 +199,7 @@ class TestCursor:
     def test_malformed_cursor_gets_400(self, member_client, cursor):
         response = member_client.get("/sync", {"since": cursor})
 
-        assert (response.status_code, response.json()["code"]) == (400, "invalid_cursor")
+        assert get_error(response) == (400, "invalid_cursor")
 
     @pytest.mark.parametrize(
         "change",
@@ -209,4 +211,4 @@ class TestCursor:
 
         response = member_client.get("/sync", {"since": encode_cursor(cursor)})
 
-        assert (response.status_code, response.json()["code"]) == (400, "invalid_cursor")
+        assert get_error(response) == (400, "invalid_cursor")

@@ -6,6 +6,7 @@ import pytest
 from accounts.errors import BusinessInactiveError
 from accounts.models import Business
 from accounts.tests.factories import MemberFactory
+from accounts.tests.helpers import get_error
 from stock.documents import build_item_document
 from stock.models import Item
 from stock.records import load_record
@@ -125,7 +126,7 @@ def test_client_id_that_is_not_a_uuid_rejects_only_its_operation(member_client):
 def test_body_without_a_list_of_operations_gets_400(member_client, body):
     response = send_push(member_client, body)
 
-    assert (response.status_code, response.json()["code"]) == (400, "validation_error")
+    assert get_error(response) == (400, "validation_error")
 
 
 @pytest.mark.parametrize("operation", [None, 1, [], {}, {"clientId": None}], ids=repr)

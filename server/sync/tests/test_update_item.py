@@ -111,7 +111,7 @@ def test_lists_and_details_compare_whole(member, member_client, change):
         {"createdAt": ("2026-01-01T08:00:00+08:00", "2025-12-01T00:00:00Z")},
     ],
 )
-def test_another_spelling_of_the_previous_value_is_not_stale(member, member_client, change):
+def test_equivalent_previous_value_is_not_stale(member, member_client, change):
     item = create_item(member, createdAt="2026-01-01T00:00:00.000Z")
 
     assert push_operation(member_client, build_update(item.id, **change))["outcome"] == "applied"

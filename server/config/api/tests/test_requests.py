@@ -3,6 +3,7 @@ import json
 
 import pytest
 
+from accounts.tests.helpers import get_error
 from config.api.parsers import MAX_JSON_BYTES
 
 pytestmark = pytest.mark.urls("config.api.tests.urls")
@@ -22,7 +23,7 @@ def post_json(client, body, **headers):
 def test_malformed_json_returns_400(client, body):
     response = post_json(client, body)
 
-    assert (response.status_code, response.json()["code"]) == (400, "malformed_request")
+    assert get_error(response) == (400, "malformed_request")
 
 
 def test_body_at_the_size_limit_is_accepted(client):
@@ -32,32 +33,32 @@ def test_body_at_the_size_limit_is_accepted(client):
 def test_body_above_the_size_limit_returns_413(client):
     response = post_json(client, b"{}".ljust(MAX_JSON_BYTES + 1))
 
-    assert (response.status_code, response.json()["code"]) == (413, "payload_too_large")
+    assert get_error(response) == (413, "payload_too_large")
 
 
 def test_chunked_body_returns_411(client):
     response = client.generic("POST", "/echo", headers={"Transfer-Encoding": "chunked"})
 
-    assert (response.status_code, response.json()["code"]) == (411, "length_required")
+    assert get_error(response) == (411, "length_required")
 
 
 def test_form_body_returns_415(client):
     response = client.post("/echo", {"name": "value"})
 
-    assert (response.status_code, response.json()["code"]) == (415, "unsupported_media_type")
+    assert get_error(response) == (415, "unsupported_media_type")
 
 
 @pytest.mark.parametrize("path", ["/unknown", "/echo/"])
 def test_unknown_path_returns_json_404(client, path):
     response = client.get(path)
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 def test_unsupported_method_returns_json_405(client):
     response = client.get("/echo")
 
-    assert (response.status_code, response.json()["code"]) == (405, "method_not_allowed")
+    assert get_error(response) == (405, "method_not_allowed")
 
 
 def test_unknown_host_returns_json_400(client, settings):
@@ -65,7 +66,7 @@ def test_unknown_host_returns_json_400(client, settings):
 
     response = client.get("/image")
 
-    assert (response.status_code, response.json()["code"]) == (400, "malformed_request")
+    assert get_error(response) == (400, "malformed_request")
 
 
 def test_unhandled_exception_returns_json_500_without_its_message(client):
@@ -73,7 +74,7 @@ def test_unhandled_exception_returns_json_500_without_its_message(client):
 
     response = client.get("/failure")
 
-    assert (response.status_code, response.json()["code"]) == (500, "server_error")
+    assert get_error(response) == (500, "server_error")
     assert b"internal detail" not in response.content
 
 

@@ -8,7 +8,7 @@ from marketplace.tests.admin.helpers import (
     reload_record,
     submit_action,
 )
-from stock.tests.factories import ORDER_ID, apply_operation, build_relist, create_item
+from stock.tests.factories import ORDER_ID, create_item
 
 MONDAY = "2026-03-02"
 
@@ -17,10 +17,6 @@ def submit_sale(client, item, order_id=ORDER_ID):
     return submit_action(
         client, item, "record-sale", order_id=order_id, retail_price=item.retail_price
     )
-
-
-def relist_item(member, item):
-    apply_operation(member, build_relist(item.id, item.status_events.latest("id").uuid))
 
 
 @pytest.mark.parametrize(
@@ -87,9 +83,7 @@ def test_sale_at_an_outdated_price_is_refused(admin_client, member):
 
 
 def test_sale_under_a_returned_order_is_refused(admin_client, member):
-    item = create_item(member, "returned")
-    relist_item(member, item)
-    relist_item(member, item)
+    item = create_item(member, "relisted")
 
     response = submit_sale(admin_client, item)
 

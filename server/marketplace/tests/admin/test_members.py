@@ -2,13 +2,7 @@ import pytest
 from django.contrib.admin.models import LogEntry
 
 from accounts.tests.factories import MemberFactory
-from accounts.tests.helpers import create_member_client
 from marketplace.tests.admin.helpers import get_form_errors, reload_record, submit_action
-
-
-@pytest.fixture
-def staff(member):
-    return MemberFactory(business=member.business, role="staff")
 
 
 def test_added_member_has_a_normalized_email(admin_client, business):
@@ -32,10 +26,10 @@ def test_member_of_another_business_cannot_be_added(admin_client, business):
     assert "already belongs to a business" in get_form_errors(response)
 
 
-def test_staff_can_be_made_an_owner(admin_client, staff):
-    submit_action(admin_client, staff, "change-role", role="owner")
+def test_staff_can_be_made_an_owner(admin_client, staff_member):
+    submit_action(admin_client, staff_member, "change-role", role="owner")
 
-    assert reload_record(staff).is_owner
+    assert reload_record(staff_member).is_owner
 
 
 @pytest.mark.parametrize("slug", ["change-role", "remove"])
@@ -47,17 +41,15 @@ def test_last_owner_is_kept(admin_client, member, slug):
 
 
 @pytest.mark.parametrize("slug", ["remove", "sign-out"])
-def test_action_revokes_the_tokens(admin_client, staff, slug):
-    staff_client = create_member_client(staff)
-
-    submit_action(admin_client, staff, slug)
+def test_action_revokes_the_tokens(admin_client, staff_member, staff_client, slug):
+    submit_action(admin_client, staff_member, slug)
 
     assert staff_client.get("/business").status_code == 401
 
 
-def test_removal_is_logged_in_the_history_of_the_business(admin_client, staff):
-    submit_action(admin_client, staff, "remove")
+def test_removal_is_logged_in_the_history_of_the_business(admin_client, staff_member):
+    submit_action(admin_client, staff_member, "remove")
 
     entry = LogEntry.objects.get()
-    assert entry.get_edited_object() == staff.business
-    assert entry.change_message == f"Removed {staff.email}."
+    assert entry.get_edited_object() == staff_member.business
+    assert entry.change_message == f"Removed {staff_member.email}."
