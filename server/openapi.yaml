@@ -2511,6 +2511,7 @@ components:
             - other
             type: string
             x-spec-enum-id: 66a7a079ee31f1ed
+          maxItems: 9
           minItems: 1
       required:
       - code
@@ -3119,6 +3120,7 @@ components:
             - strap
             type: string
             x-spec-enum-id: 80e99eba707f8d37
+          maxItems: 6
       required:
       - boxContents
     LuxuryDetailsRequest:
@@ -3136,6 +3138,7 @@ components:
             - strap
             type: string
             x-spec-enum-id: 80e99eba707f8d37
+          maxItems: 6
       required:
       - boxContents
     Member:
