@@ -12,6 +12,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { MAX_PHOTO_COUNT } from '../../../constants/item';
 import { colors, spacing } from '../../../constants/theme';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { PhotoActions } from '../photos/PhotoActions';
 import { PhotoStrip } from '../photos/PhotoStrip';
 
@@ -22,6 +23,11 @@ export function CameraScreen({ editor, headerProps, doneLabel, onDone }) {
   const cameraRef = useRef(null);
   const { photos, selectedId, retakeId } = editor;
   const reviewedPhoto = photos.find(({ id }) => id === selectedId);
+  const photoCountLabel = t('camera.photoCount', {
+    photoCount: photos.length,
+    maxCount: MAX_PHOTO_COUNT,
+  });
+  useAnnouncement(photos.length > 0 && photoCountLabel);
 
   function toggleReview(photoId) {
     if (photoId === selectedId) editor.clearSelection();
@@ -44,8 +50,8 @@ export function CameraScreen({ editor, headerProps, doneLabel, onDone }) {
   }
 
   const photoCountText = (
-    <AppText variant="small" weight="medium" color={colors.textOnDark} aria-live="polite">
-      {t('camera.photoCount', { photoCount: photos.length, maxCount: MAX_PHOTO_COUNT })}
+    <AppText variant="small" weight="medium" color={colors.textOnDark}>
+      {photoCountLabel}
     </AppText>
   );
 
