@@ -75,10 +75,12 @@ export function buildItemUpdate({ loadedFields, values }, inputFormat, now) {
 }
 
 /** Whether no form can open `draft` any more. */
-export function isDraftObsolete(draft, { itemsById, refusals }) {
+export function isDraftObsolete(draft, { itemsById, refusals, hasDownloaded }) {
   const isPending = (refusalId) => refusals.some(({ clientId }) => clientId === refusalId);
   if (!draft.refusalIds.every(isPending)) return true;
   const item = itemsById.get(draft.itemId);
   // A new item already exists if the app was killed between saving it and removing its draft.
-  return draft.loadedFields ? !item || !canEdit(item) : Boolean(item);
+  if (!draft.loadedFields) return Boolean(item);
+  // Until a download is complete, such as the one after a 401, a missing item may yet arrive.
+  return item ? !canEdit(item) : hasDownloaded;
 }

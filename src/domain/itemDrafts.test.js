@@ -65,7 +65,14 @@ describe('isDraftObsolete', () => {
   const state = {
     itemsById: new Map(['listed', 'sold'].map((status) => [status, { status }])),
     refusals: [{ clientId: 'pending' }],
+    hasDownloaded: true,
   };
+
+  it('keeps the edit of an item that has not been downloaded yet', () => {
+    const draft = { itemId: 'unknown', refusalIds: [], loadedFields: {} };
+
+    expect(isDraftObsolete(draft, { ...state, hasDownloaded: false })).toBe(false);
+  });
 
   it.each([
     ['an unsaved new item', { itemId: 'unknown' }, false],
