@@ -59,15 +59,19 @@ test('opening More below a long form scrolls its fields into view', async ({ pag
 });
 
 test('existing stock added with an earlier date shows its real age', async ({ page }) => {
+  const startTime = Date.now();
   await startItem(page, 'Bag');
   await fillAttributes(page, 'Hermès', 'Kelly 28');
   await expandMore(page);
-  await pickDate(page, 'Date added', toDateString(Date.now() - 72 * DAY_MS));
+  await pickDate(page, 'Date added', toDateString(startTime - 72 * DAY_MS));
 
   await priceAndSave(page);
 
   await expect(getText(page, 'Listed')).toBeVisible();
-  await expect(getText(page, '72 days in stock')).toBeVisible();
+  // The age is 73 days if the test runs past midnight.
+  const ageText = await getText(page, /^\d+ days in stock$/).textContent();
+  const hasDayChanged = toDateString(Date.now()) !== toDateString(startTime);
+  expect(ageText).toMatch(hasDayChanged ? /^7[23] days/ : /^72 days/);
 });
 
 test('a stock reference and notes are saved and hidden from shoppers', async ({

@@ -1,7 +1,7 @@
-import { getWeekStart } from '../src/domain/calendar';
 import { changePriceElsewhere } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
 import { getText, openItem } from './support/locators';
+import { recordCurrentViews } from './support/views';
 
 const ITEM_NAME = 'Rolex Submariner';
 
@@ -33,7 +33,7 @@ test.describe('an open app', () => {
   });
 
   test('shows new views', async ({ page, marketplace }) => {
-    await marketplace.recordViews([{ itemId: item.id, weekStart: getWeekStart(Date.now()), count: 7 }]);
+    await recordCurrentViews(marketplace, item.id, 7);
 
     await expect(getText(page, '7 views this week')).toBeVisible();
   });
@@ -45,7 +45,12 @@ test.describe('an open app', () => {
   });
 });
 
-test('with the socket down, the app catches up within a minute', async ({ page, dealer, marketplace, signIn }) => {
+test('with the socket down, the app catches up within a minute', async ({
+  page,
+  dealer,
+  marketplace,
+  signIn,
+}) => {
   const item = await dealer.createListedItem();
   await page.routeWebSocket(/\/live$/, (socket) => socket.close());
   await page.clock.install();

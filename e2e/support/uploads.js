@@ -1,9 +1,9 @@
 import { expect } from './fixtures';
 import { openAddItem, saveAsBag, takePhoto } from './itemForm';
 import { getButton } from './locators';
+import { MAX_RETRY_DELAY_MS } from '../../src/sync/backoff';
 
 const UPLOAD_URL = '**/photos/*';
-const MAX_BACKOFF_MS = 60_000;
 
 async function addBag(page) {
   await openAddItem(page);
@@ -25,7 +25,7 @@ export async function addBagWithFailedUpload(page) {
   await page.clock.install();
   await addBag(page);
   await expect(async () => {
-    await page.clock.fastForward(MAX_BACKOFF_MS);
+    await page.clock.fastForward(MAX_RETRY_DELAY_MS);
     await getButton(page, 'Retry').waitFor({ timeout: 1000 });
   }).toPass();
 }
