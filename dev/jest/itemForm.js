@@ -8,6 +8,8 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { createTestServices, flushPromises, openTab, pressButton, renderApp } from './renderApp';
 
+export { typeText } from './renderApp';
+
 export const { takePictureAsync } = jest.requireMock('expo-camera');
 
 export const UNREADABLE_IMAGE_URI = 'file:///cache/unreadable.jpg';
@@ -78,11 +80,6 @@ export async function openItem({ brand, model }) {
 
 export async function pressOption(name) {
   fireEvent.press(screen.getByRole(/^(radio|checkbox)$/, { name }));
-  await flushPromises();
-}
-
-export async function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
   await flushPromises();
 }
 

@@ -46,6 +46,25 @@ export async function renderApp({
   return { services, apiClient };
 }
 
+/** Makes the open app pull from the fake server. */
+export async function announceChange(apiClient) {
+  act(() => apiClient.announceChange());
+  await flushPromises();
+}
+
+export function getButton(name) {
+  return screen.getByRole('button', { name });
+}
+
+export function getHeading(name) {
+  return screen.getByRole('heading', { name });
+}
+
+export async function typeText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await flushPromises();
+}
+
 export async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
   await flushPromises();

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { flushPromises, openTab, renderApp } from './renderApp';
+import { announceChange, flushPromises, openTab, renderApp } from './renderApp';
 import { getItemName } from '../../src/domain/itemName';
 
 /** A Saturday. Its week starts on 2027-01-04. */
@@ -15,22 +15,17 @@ export async function renderItemDetail(item, options) {
   fireEvent.press(await screen.findByText(getItemName(item)));
   await flushPromises();
 
-  async function triggerSync() {
-    act(() => apiClient.announceChange());
-    await flushPromises();
-  }
-
   return {
     services,
     apiClient,
     getServerItem: () => apiClient.server.getItem(item.id),
     changeServerItem(changes) {
       apiClient.server.changeItem(item.id, changes);
-      return triggerSync();
+      return announceChange(apiClient);
     },
     goOffline() {
       apiClient.setOffline(true);
-      return triggerSync();
+      return announceChange(apiClient);
     },
   };
 }

@@ -31,7 +31,6 @@ jest.mock('expo-localization', () => {
 
 jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
-  getNetworkStateAsync: jest.fn(async () => ({ isConnected: true, isInternetReachable: true })),
 }));
 
 // The test renderer has no layout, and FlashList mounts no row until it has measured one.

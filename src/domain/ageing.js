@@ -15,6 +15,10 @@ export function getDaysInStock(item, now) {
   return countDaysBetween(Date.parse(item.createdAt), now);
 }
 
+export function getDaysUntilSale(item) {
+  return getDaysInStock(item, Date.parse(item.soldAt));
+}
+
 export function isAged(item, now) {
   return isHeld(item) && getDaysInStock(item, now) > AGED_AFTER_DAYS;
 }

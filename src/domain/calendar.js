@@ -41,6 +41,12 @@ export function getWeekStart(now, weekOffset = 0) {
   return toDateString(date);
 }
 
+/** The first day of the month that is `monthCount` months after a date string or month string. */
+export function getMonthStart(dateString, monthCount) {
+  const { year, month } = splitDateString(dateString);
+  return toDateString(new Date(year, month - 1 + monthCount));
+}
+
 /** Whole calendar months from `startDate` to `endDate`; negative if `endDate` is earlier. */
 export function countMonthsBetween(startDate, endDate) {
   const start = splitDateString(startDate);

@@ -1,4 +1,4 @@
-import { splitDateString, toMonthString } from './calendar';
+import { getMonthStart } from './calendar';
 
 const COE_WARNING_MONTHS = 6;
 
@@ -7,8 +7,7 @@ const COE_WARNING_MONTHS = 6;
  * date strings, so it may be a day that its month lacks, such as 2027-02-31.
  */
 export function getCoeWarningDate(today) {
-  const { year, month } = splitDateString(today);
-  const warningMonth = toMonthString(new Date(year, month - 1 + COE_WARNING_MONTHS));
+  const warningMonth = getMonthStart(today, COE_WARNING_MONTHS).slice(0, 7);
   return `${warningMonth}-${today.slice(-2)}`;
 }
 

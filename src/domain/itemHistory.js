@@ -16,7 +16,7 @@ function getStatusEventKind({ from, to }) {
  */
 export function listHistoryEntries({ statusEvents, priceEvents }) {
   const [creationEntry, ...statusEntries] = statusEvents
-    // An event from a status to itself only invalidates relists that are still on their way.
+    // An event from a status to itself only invalidates relists that are still queued.
     .filter((event) => event.from !== event.to)
     .map((event) => ({ ...event, kind: getStatusEventKind(event) }));
   const priceEntries = priceEvents.map((event, index) => ({

@@ -4,6 +4,9 @@ import { MAX_MILEAGE_KM, MAX_OWN_PRICE } from '../constants/item';
 const MILEAGE_UNITS = ['km', '公里'];
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([ ,.'’])\d{3}(\1\d{3})*$/;
 
+/** The errors that unfinished input has too, which therefore show only after Next or Save. */
+export const INCOMPLETE_INPUT_ERRORS = ['required', 'invalid_separator'];
+
 /**
  * Parses a price typed in major units.
  * Returns `{ value }` in minor units, or `{ error }` with one of `required`, `invalid_character`,

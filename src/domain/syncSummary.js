@@ -5,7 +5,7 @@ export function getSyncStatus(state) {
   if (state.isOffline) {
     return 'offline';
   }
-  if (state.refusals.length > 0) {
+  if (countUnappliedChanges(state) > 0) {
     return 'needsAttention';
   }
   if (state.hasSyncFailed) {
@@ -16,6 +16,16 @@ export function getSyncStatus(state) {
   }
   // isSyncing is not consulted: the periodic empty pull would make the status flicker.
   return state.hasDownloaded && countWaitingChanges(state) === 0 ? 'upToDate' : 'syncing';
+}
+
+/** Whether changes cannot reach the server now, because of the connection or an error. */
+export function isSyncBlocked({ isOffline, hasSyncFailed }) {
+  return isOffline || hasSyncFailed;
+}
+
+/** Counts the changes that will not be applied: refused operations and unreadable ones. */
+export function countUnappliedChanges({ refusals, unreadableOperationCount }) {
+  return refusals.length + unreadableOperationCount;
 }
 
 /** Counts queued operations, and one more for each item that has only photos left to send. */

@@ -12,6 +12,7 @@ function buildState(overrides) {
     hasSyncFailed: false,
     hasDownloaded: true,
     operations: [],
+    unreadableOperationCount: 0,
     refusals: [],
     uploads: new Map(),
     drafts: {},
@@ -38,6 +39,7 @@ describe('getSyncStatus', () => {
     ['uploadFailed', { uploads: buildUploads({}, { state: 'failed' }) }],
     ['failed', { hasSyncFailed: true }],
     ['needsAttention', { refusals: [{}] }],
+    ['needsAttention', { unreadableOperationCount: 1 }],
     ['offline', { isOffline: true, hasSyncFailed: true, refusals: [{}] }],
   ])('returns %s for %p', (expected, overrides) => {
     expect(getSyncStatus(buildState(overrides))).toBe(expected);
