@@ -26,7 +26,9 @@ SUPPORT_EMAIL = "support@lotbook.example"
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 CELERY_BROKER_URL = "memory://localhost/"
 CELERY_TASK_ALWAYS_EAGER = True
-LOGGING["loggers"]["celery"] = {"level": "WARNING"}
+
+# At INFO, access and task logs would push the test logins and sign-in codes off the console.
+LOGGING["handlers"]["stdout"]["level"] = "WARNING"
 
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))
 WHITENOISE_AUTOREFRESH = True
