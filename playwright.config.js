@@ -31,6 +31,11 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e' },
-    { name: 'screenshots', testDir: 'dev/screenshots', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'screenshots',
+      testDir: 'dev/screenshots',
+      timeout: 300_000,
+      use: { deviceScaleFactor: 2 },
+    },
   ],
 });

@@ -43,9 +43,12 @@ export const test = base.extend({
   /** A server with the demo stock, for this test alone. */
   server: async ({}, provide) => {
     const server = await startTestServer();
-    await runManagementCommand(['seed_demo'], server.environment);
-    await provide(server);
-    await server.stop();
+    try {
+      await runManagementCommand(['seed_demo'], server.environment);
+      await provide(server);
+    } finally {
+      await server.stop();
+    }
   },
 
   dealer: async ({ server }, provide) =>
