@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DoubleTapOverlay, DoubleTapProvider } from './components/DoubleTapGuard';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastHost } from './components/ToastHost';
 import { KeyboardProvider } from './context/KeyboardContext';
@@ -20,18 +21,21 @@ export function App({ services, apiClient }) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <StatusBar style="light" />
-        <ErrorBoundary onError={SplashScreen.hide}>
-          <ServicesContext value={{ ...services, apiClient }}>
-            <KeyboardProvider>
-              <ToastProvider>
-                <SessionProvider>
-                  <RootNavigator onReady={SplashScreen.hide} />
-                </SessionProvider>
-                <ToastHost />
-              </ToastProvider>
-            </KeyboardProvider>
-          </ServicesContext>
-        </ErrorBoundary>
+        <DoubleTapProvider>
+          <ErrorBoundary onError={SplashScreen.hide}>
+            <ServicesContext value={{ ...services, apiClient }}>
+              <KeyboardProvider>
+                <ToastProvider>
+                  <SessionProvider>
+                    <RootNavigator onReady={SplashScreen.hide} />
+                  </SessionProvider>
+                  <ToastHost />
+                </ToastProvider>
+              </KeyboardProvider>
+            </ServicesContext>
+          </ErrorBoundary>
+          <DoubleTapOverlay />
+        </DoubleTapProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,3 +1,4 @@
+import './inputSelection';
 import './preview.css';
 import { registerRootComponent } from 'expo';
 

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { DoubleTapOverlay } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { colors, radii, spacing } from '../constants/theme';
 import { useKeyboardHeight } from '../context/KeyboardContext';
@@ -71,6 +72,7 @@ export function BottomSheet({ title, onClose, isTall = false, footer, children }
           )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
+        <DoubleTapOverlay />
       </View>
     </Modal>
   );

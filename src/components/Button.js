@@ -1,6 +1,7 @@
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
+import { SingleTapPressable } from './DoubleTapGuard';
 import { colors, radii, sizes, spacing } from '../constants/theme';
 
 const OUTLINE = { backgroundColor: colors.card, borderColor: colors.fieldBorder, borderWidth: 1 };
@@ -32,7 +33,7 @@ export function Button({
 }) {
   const { container, pressedColor, labelColor } = VARIANTS[variant];
   return (
-    <Pressable
+    <SingleTapPressable
       role="button"
       aria-label={label}
       aria-busy={isLoading}
@@ -51,7 +52,7 @@ export function Button({
       <AppText weight="bold" color={labelColor} isCentered style={styles.label}>
         {label}
       </AppText>
-    </Pressable>
+    </SingleTapPressable>
   );
 }
 

@@ -1,9 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { SingleTapPressable } from './DoubleTapGuard';
 import { colors, sizes, spacing } from '../constants/theme';
 
 /** A card of rows, with a divider between each two. */
@@ -45,14 +46,14 @@ export function ListRow({ Icon, label, description, value, trailing, onPress, ..
   if (!onPress) return <View style={styles.row}>{content}</View>;
 
   return (
-    <Pressable
+    <SingleTapPressable
       role="button"
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       {...pressableProps}
     >
       {content}
-    </Pressable>
+    </SingleTapPressable>
   );
 }
 

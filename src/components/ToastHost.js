@@ -1,8 +1,9 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { AppText } from './AppText';
+import { SingleTapPressable } from './DoubleTapGuard';
 import { colors, radii, shadows, sizes, spacing } from '../constants/theme';
 import { useKeyboardHeight } from '../context/KeyboardContext';
 
@@ -18,7 +19,7 @@ function ToastMessage({ message, Icon, action }) {
   }
 
   return (
-    <Pressable
+    <SingleTapPressable
       role="status"
       accessible={false}
       tabIndex={-1}
@@ -31,7 +32,7 @@ function ToastMessage({ message, Icon, action }) {
         {message}
       </AppText>
       {action && (
-        <Pressable
+        <SingleTapPressable
           role="button"
           cancelable={false}
           onPress={handleActionPress}
@@ -40,9 +41,9 @@ function ToastMessage({ message, Icon, action }) {
           <AppText weight="bold" color={colors.brandOnDark}>
             {action.label}
           </AppText>
-        </Pressable>
+        </SingleTapPressable>
       )}
-    </Pressable>
+    </SingleTapPressable>
   );
 }
 

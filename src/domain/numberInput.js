@@ -68,6 +68,18 @@ export function regroupNumberInput(previousText, nextText, { decimalSeparator })
   return canRegroup ? (regroupText(nextText, decimalSeparator) ?? nextText) : nextText;
 }
 
+/** The index in `regroupedText` that follows the same digits as `textBeforeCaret` holds. */
+export function mapCaretIndex(textBeforeCaret, regroupedText, { decimalSeparator }) {
+  const groupSeparator = getGroupSeparator(decimalSeparator);
+  let remainingCount = textBeforeCaret.replaceAll(groupSeparator, '').length;
+  let index = 0;
+  while (remainingCount > 0) {
+    if (regroupedText[index] !== groupSeparator) remainingCount -= 1;
+    index += 1;
+  }
+  return index;
+}
+
 function parseNumber(text, { units, decimalSeparator, decimalCount, minimum, maximum }) {
   const numberText = removeUnit(normalizeInput(text), units);
   if (numberText === '') return { error: 'required' };

@@ -1,6 +1,7 @@
 import {
   formatMileageInput,
   formatPriceInput,
+  mapCaretIndex,
   parseMileage,
   parsePrice,
   regroupNumberInput,
@@ -159,5 +160,17 @@ describe('regroupNumberInput', () => {
     ['12,345', '1234,56', '1234,56'],
   ])('shows an edit from %j to %j as %j', (previousText, nextText, expected) => {
     expect(regroupNumberInput(previousText, nextText, DECIMAL_POINT)).toBe(expected);
+  });
+});
+
+describe('mapCaretIndex', () => {
+  it.each([
+    ['12,', '1,200', 3],
+    ['1234', '1,234', 5],
+    ['12', '12,500', 2],
+    ['', '500', 0],
+    ['1234.5', '1,234.50', 7],
+  ])('maps a caret after "%s" in "%s" to %d', (textBeforeCaret, regroupedText, expectedIndex) => {
+    expect(mapCaretIndex(textBeforeCaret, regroupedText, DECIMAL_POINT)).toBe(expectedIndex);
   });
 });

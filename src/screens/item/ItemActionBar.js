@@ -11,13 +11,13 @@ import { spacing } from '../../constants/theme';
 import { canEdit, canTakeOff } from '../../domain/itemStatus';
 import { useShelfActions } from '../../hooks/useShelfActions';
 
-const DOUBLE_TAP_INTERVAL_MS = 500;
+const STATUS_DEBOUNCE_MS = 500;
 
 /** True for a moment after `status` changes. */
 function useIsRecentlyChanged(status) {
   const [debouncedStatus, setDebouncedStatus] = useState(status);
   useEffect(() => {
-    const timeoutId = setTimeout(() => setDebouncedStatus(status), DOUBLE_TAP_INTERVAL_MS);
+    const timeoutId = setTimeout(() => setDebouncedStatus(status), STATUS_DEBOUNCE_MS);
     return () => clearTimeout(timeoutId);
   }, [status]);
   return status !== debouncedStatus;
@@ -26,7 +26,7 @@ function useIsRecentlyChanged(status) {
 export function ItemActionBar({ item, onEdit, onAddSimilar }) {
   const { t } = useTranslation('item');
   const { takeOffItems, relistItems } = useShelfActions();
-  // Relist replaces Take Off Shelf under the finger, where a double tap would press it.
+  // A colleague's take-off can turn Take Off Shelf into Relist just as the dealer taps it.
   const isRecentlyChanged = useIsRecentlyChanged(item.status);
 
   if (!canEdit(item)) {

@@ -21,9 +21,9 @@ describe('Item Detail actions', () => {
     expect(names).toEqual(expectedNames);
   });
 
-  it('does not relist on the second tap of a double tap', async () => {
-    const { getServerItem } = await renderItemDetail(buildItem());
-    await pressButton('Take Off Shelf');
+  it('ignores a tap just after a colleague took the item off', async () => {
+    const { changeServerItem, getServerItem } = await renderItemDetail(buildItem());
+    await changeServerItem({ status: 'offShelf' });
 
     fireEvent.press(screen.getByRole('button', { name: 'Relist' }));
     await flushPromises();

@@ -6,11 +6,12 @@ import Handbag from 'lucide-react-native/icons/handbag';
 import Package from 'lucide-react-native/icons/package';
 import Watch from 'lucide-react-native/icons/watch';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { StepHeader } from './StepHeader';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { SingleTapPressable } from '../../../components/DoubleTapGuard';
 import { Screen } from '../../../components/Screen';
 import { CATEGORIES } from '../../../constants/item';
 import { colors, radii, spacing } from '../../../constants/theme';
@@ -53,7 +54,7 @@ function CategoryCard({ category, isSelected, onPress }) {
   const hint = t(`add.categoryHint.${category}`);
 
   return (
-    <Pressable role="button" aria-label={label} accessibilityHint={hint} onPress={onPress}>
+    <SingleTapPressable role="button" aria-label={label} accessibilityHint={hint} onPress={onPress}>
       {({ pressed }) => (
         <Card style={[styles.card, pressed && styles.pressed]}>
           <View style={styles.iconTile}>
@@ -72,7 +73,7 @@ function CategoryCard({ category, isSelected, onPress }) {
           )}
         </Card>
       )}
-    </Pressable>
+    </SingleTapPressable>
   );
 }
 

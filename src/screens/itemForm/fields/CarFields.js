@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { DateField } from './DateField';
 import { FieldPair } from './FieldPair';
 import { MonthField } from './MonthField';
+import { NumberField } from './NumberField';
 import { Notice } from '../../../components/Notice';
-import { TextField } from '../../../components/TextField';
 import { splitDateString, toDateString } from '../../../domain/calendar';
 import { isCoeExpired } from '../../../domain/coe';
-import { regroupNumberInput } from '../../../domain/numberInput';
-import { useInputFormat } from '../../../hooks/useInputFormat';
 import { useNow } from '../../../hooks/useNow';
 import { FieldAnchor } from '../form/FormScreen';
 
@@ -22,7 +20,6 @@ function addMonths(monthString, monthCount) {
 
 export function CarFields({ form }) {
   const { t } = useTranslation('itemForm');
-  const inputFormat = useInputFormat();
   const today = toDateString(useNow());
   const { regMonth, coeExpiry, mileageText } = form.values;
   const isCoeValid = !form.errors.coeExpiry;
@@ -52,15 +49,12 @@ export function CarFields({ form }) {
       </FieldPair>
       {isCoeValid && isCoeExpired(coeExpiry, today) && <Notice message={t('coeExpired')} />}
       <FieldAnchor form={form} name="mileageKm">
-        <TextField
+        <NumberField
           label={t('fields.mileageText')}
           value={mileageText}
           error={form.getError('mileageKm')}
-          onChangeText={(text) =>
-            form.setValues({ mileageText: regroupNumberInput(mileageText, text, inputFormat) })
-          }
+          onChangeText={(text) => form.setValues({ mileageText: text })}
           inputMode="numeric"
-          autoComplete="off"
         />
       </FieldAnchor>
     </>

@@ -2,9 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, SectionList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { SingleTapPressable } from '../../../components/DoubleTapGuard';
 import { Notice } from '../../../components/Notice';
 import { SearchField } from '../../../components/SearchField';
 import { MAX_TEXT_LENGTH } from '../../../constants/item';
@@ -115,7 +116,7 @@ function Caption({ text }) {
 
 function OptionRow({ role, label, isSelected, onPress }) {
   return (
-    <Pressable
+    <SingleTapPressable
       role={role}
       aria-label={label}
       aria-checked={isSelected}
@@ -134,7 +135,7 @@ function OptionRow({ role, label, isSelected, onPress }) {
         {label}
       </AppText>
       {isSelected && <Check size={20} color={colors.brandDark} />}
-    </Pressable>
+    </SingleTapPressable>
   );
 }
 
@@ -142,7 +143,7 @@ function NewValueRow({ value, onPress }) {
   const { t } = useTranslation('itemForm');
   return (
     <View style={styles.newValue}>
-      <Pressable
+      <SingleTapPressable
         role="button"
         onPress={onPress}
         style={({ pressed }) => [styles.row, pressed && styles.pressed]}
@@ -151,7 +152,7 @@ function NewValueRow({ value, onPress }) {
         <AppText weight="medium" color={colors.brandDark} style={styles.label}>
           {t('options.use', { text: value })}
         </AppText>
-      </Pressable>
+      </SingleTapPressable>
     </View>
   );
 }

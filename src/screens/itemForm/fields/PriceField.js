@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { NumberField } from './NumberField';
 import { AppText } from '../../../components/AppText';
-import { TextField } from '../../../components/TextField';
 import { MAX_OWN_PRICE } from '../../../constants/item';
 import { colors, fontWeights, radii, spacing, typography } from '../../../constants/theme';
 import { useSession } from '../../../context/SessionContext';
 import { calculateRetailPrice, getCurrencySymbol } from '../../../domain/money';
-import { formatPriceInput, parsePrice, regroupNumberInput } from '../../../domain/numberInput';
+import { formatPriceInput, parsePrice } from '../../../domain/numberInput';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useInputFormat } from '../../../hooks/useInputFormat';
 
@@ -42,13 +42,12 @@ export function PriceField({ value, onChangeText, isSubmitted, savedItem, ...inp
 
   return (
     <View style={styles.container}>
-      <TextField
+      <NumberField
         label={t('price.label', { currency })}
         value={value}
-        onChangeText={(text) => onChangeText(regroupNumberInput(value, text, inputFormat))}
+        onChangeText={onChangeText}
         error={getErrorMessage()}
         inputMode="decimal"
-        autoComplete="off"
         prefix={
           <AppText aria-hidden variant={variant} color={colors.textMuted}>
             {getCurrencySymbol(currency)}
