@@ -6,7 +6,11 @@ import { Pressable, StyleSheet } from 'react-native';
 import { SYNC_STATUS_APPEARANCES } from './syncStatusAppearances';
 import { sizes, spacing, tones } from '../../constants/theme';
 import { useStockState } from '../../context/StockContext';
-import { countWaitingChanges, getSyncStatus } from '../../domain/syncSummary';
+import {
+  countUnappliedChanges,
+  countWaitingChanges,
+  getSyncStatus,
+} from '../../domain/syncSummary';
 import { AppText } from '../AppText';
 
 /** A strip for under a screen's header. It shows only while sync has a problem, and opens Sync. */
@@ -15,7 +19,7 @@ export function SyncBanner() {
   const navigation = useNavigation();
   const status = useStockState(getSyncStatus);
   const waitingCount = useStockState(countWaitingChanges);
-  const refusalCount = useStockState((state) => state.refusals.length);
+  const unappliedCount = useStockState(countUnappliedChanges);
 
   if (status === 'upToDate' || status === 'syncing') return null;
 
@@ -30,7 +34,7 @@ export function SyncBanner() {
     >
       <Icon size={16} color={color} />
       <AppText variant="small" weight="medium" color={color} style={styles.message}>
-        {t(`banner.${status}`, { count: refusalCount })}
+        {t(`banner.${status}`, { count: unappliedCount })}
       </AppText>
       {waitingCount > 0 ? (
         <AppText variant="small" weight="medium" color={color}>

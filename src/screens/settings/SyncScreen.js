@@ -6,6 +6,7 @@ import { SectionList, StyleSheet } from 'react-native';
 import { RefusalCard } from './RefusalCard';
 import { SectionHeading } from './SectionHeading';
 import { SyncStatusCard } from './SyncStatusCard';
+import { UnreadableOperationsCard } from './UnreadableOperationsCard';
 import { useDiscardRefusals } from './useDiscardRefusals';
 import { OperationCard, UploadCard } from './WaitingCards';
 import { Button } from '../../components/Button';
@@ -28,7 +29,12 @@ export function SyncScreen({ navigation }) {
       <SectionList
         sections={sections}
         keyExtractor={(entry) => entry.clientId ?? entry.itemId}
-        ListHeaderComponent={SyncStatusCard}
+        ListHeaderComponent={
+          <>
+            <SyncStatusCard />
+            <UnreadableOperationsCard />
+          </>
+        }
         renderSectionHeader={({ section }) => <SyncSectionHeading section={section} />}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={styles.content}
