@@ -7,16 +7,17 @@ import { useSaveErrorToast } from './useSaveErrorToast';
 import { useSyncEngine } from '../context/StockContext';
 import { useToast } from '../context/ToastContext';
 import { getItemName } from '../domain/itemName';
+import { isSyncBlocked } from '../domain/syncSummary';
 
 function createShelfActions({ syncEngine, showToast, showSaveError, t }) {
   // A toast outlasts its screen, so it names the item: another one may be open by then.
   function getMessage(event, itemIds) {
-    const { itemsById, isOffline } = syncEngine.getState();
-    const firstItem = itemsById.get(itemIds[0]);
+    const state = syncEngine.getState();
+    const firstItem = state.itemsById.get(itemIds[0]);
     return t(`shelf.${itemIds.length === 1 ? 'single' : 'bulk'}.${event}`, {
       itemName: firstItem ? getItemName(firstItem) : t('sync:unknownItem'),
       itemCount: itemIds.length,
-      context: isOffline ? 'offline' : undefined,
+      context: isSyncBlocked(state) ? 'offline' : undefined,
     });
   }
 

@@ -1,6 +1,7 @@
 import { useFormatters } from './useFormatters';
 import { useStockState } from '../context/StockContext';
 import { getWeekStart } from '../domain/calendar';
+import { isSyncBlocked } from '../domain/syncSummary';
 
 const NO_VIEW_COUNTS = new Map();
 
@@ -13,8 +14,6 @@ export function useWeekViewCounts(now) {
 /** The formatted time at which the view counts were received, or null while they are current. */
 export function useStaleViewsTime(now) {
   const { formatRecentTime } = useFormatters();
-  const lastSyncedAt = useStockState((state) =>
-    state.isOffline || state.hasSyncFailed ? state.lastSyncedAt : null,
-  );
+  const lastSyncedAt = useStockState((state) => (isSyncBlocked(state) ? state.lastSyncedAt : null));
   return lastSyncedAt === null ? null : formatRecentTime(lastSyncedAt, now);
 }

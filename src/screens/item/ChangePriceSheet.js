@@ -14,6 +14,7 @@ import { useToast } from '../../context/ToastContext';
 import { isOnMarketplace } from '../../domain/itemStatus';
 import { adjustPrice } from '../../domain/money';
 import { formatPriceInput, parsePrice } from '../../domain/numberInput';
+import { isSyncBlocked } from '../../domain/syncSummary';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useInputFormat } from '../../hooks/useInputFormat';
 import { PriceField } from '../itemForm/fields/PriceField';
@@ -44,7 +45,7 @@ export function ChangePriceSheet({ item: currentItem, onClose }) {
     onClose();
     // An edit of an item that has sold meanwhile is reported by the "Already sold" notice.
     if (currentItem.status === 'sold') return;
-    const isOldPriceVisible = syncEngine.getState().isOffline && isOnMarketplace(currentItem);
+    const isOldPriceVisible = isSyncBlocked(syncEngine.getState()) && isOnMarketplace(currentItem);
     const messageKey = isOldPriceVisible ? 'common:priceChangedOffline' : 'changePrice.done';
     showToast({ message: t(messageKey, { price: formatMoney(ownPrice, currency) }), Icon: Tag });
   }

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildItem } from '../../../dev/fakes/factories';
-import { flushPromises, pressButton } from '../../../dev/jest/renderApp';
+import { announceChange, flushPromises, pressButton } from '../../../dev/jest/renderApp';
 import { renderItemDetail } from '../../../dev/jest/renderItemDetail';
+import { ApiError } from '../../api/errors';
 
 const ACTION_NAMES = ['Edit', 'Change price', 'Take Off Shelf', 'Relist', 'Delete item'];
 const STILL_FOR_SALE_MESSAGE = 'Saved. Shoppers can still buy it until you’re back online.';
@@ -116,6 +117,21 @@ describe('deleting an item', () => {
     expect(screen.getByText(STILL_FOR_SALE_MESSAGE)).toBeOnTheScreen();
   });
 
+  it('does not call an item deleted that sold while the dialog was open', async () => {
+    const item = buildItem();
+    const { services, changeServerItem } = await renderItemDetail(item);
+    let answerDialog;
+    services.confirm.mockReturnValue(new Promise((resolve) => (answerDialog = resolve)));
+    await pressButton('Delete item');
+    await changeServerItem({ status: 'sold', soldAt: item.createdAt });
+
+    answerDialog(true);
+    await flushPromises();
+
+    expect(screen.getByText('Already sold')).toBeOnTheScreen();
+    expect(screen.queryByText('Mazda 3 deleted.')).toBeNull();
+  });
+
   it('explains that a colleague deleted the open item', async () => {
     const { changeServerItem } = await renderItemDetail(buildItem());
 
@@ -123,4 +139,21 @@ describe('deleting an item', () => {
 
     expect(screen.getByText('This item is no longer in stock')).toBeOnTheScreen();
   });
+});
+
+describe('while the server fails', () => {
+  it.each(['Take Off Shelf', 'Delete item'])(
+    '%s says that the item can still be bought',
+    async (buttonName) => {
+      const { apiClient } = await renderItemDetail(buildItem());
+      const error = new ApiError({ status: 503, code: 'service_unavailable' });
+      jest.spyOn(apiClient, 'pullChanges').mockRejectedValue(error);
+      jest.spyOn(apiClient, 'pushOperations').mockRejectedValue(error);
+      await announceChange(apiClient);
+
+      await pressButton(buttonName);
+
+      expect(screen.getByText(STILL_FOR_SALE_MESSAGE)).toBeOnTheScreen();
+    },
+  );
 });

@@ -7,6 +7,7 @@ import { useSyncEngine } from '../../context/StockContext';
 import { useToast } from '../../context/ToastContext';
 import { getItemName } from '../../domain/itemName';
 import { isOnMarketplace } from '../../domain/itemStatus';
+import { isSyncBlocked } from '../../domain/syncSummary';
 import { useSaveErrorToast } from '../../hooks/useSaveErrorToast';
 
 /**
@@ -40,7 +41,9 @@ export function useItemDeletion(onDeleted) {
       showSaveError();
       return;
     }
-    const isStillForSale = syncEngine.getState().isOffline && isOnMarketplace(item);
+    // The delete of an item that has sold meanwhile is reported by the "Already sold" notice.
+    if (syncEngine.getState().itemsById.has(item.id)) return;
+    const isStillForSale = isSyncBlocked(syncEngine.getState()) && isOnMarketplace(item);
     const messageKey = isStillForSale ? 'common:shelf.single.takenOff_offline' : 'delete.done';
     showToast({ message: t(messageKey, { itemName }), Icon: Trash });
     onDeleted();

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { colors, spacing } from '../../constants/theme';
 import { useStockState, useSyncEngine } from '../../context/StockContext';
+import { isSyncBlocked } from '../../domain/syncSummary';
 
 /** The progress of the first download above a skeleton (`children`), or its failure. */
 export function FirstDownloadState({ children }) {
@@ -14,7 +15,7 @@ export function FirstDownloadState({ children }) {
   const syncEngine = useSyncEngine();
   const itemCount = useStockState((state) => state.items.length);
   const isSyncing = useStockState((state) => state.isSyncing);
-  const hasFailed = useStockState((state) => state.isOffline || state.hasSyncFailed);
+  const hasFailed = useStockState(isSyncBlocked);
 
   if (hasFailed) {
     return (

@@ -16,6 +16,7 @@ import { useToast } from '../../context/ToastContext';
 import { planRepricing } from '../../domain/bulkActions';
 import { getMinorUnitCount } from '../../domain/money';
 import { extractDirection, parsePercentChange, PRICE_DIRECTIONS } from '../../domain/percentInput';
+import { isSyncBlocked } from '../../domain/syncSummary';
 import { useFormatters } from '../../hooks/useFormatters';
 
 const PRESET_PERCENTAGES = ['3', '5', '10'];
@@ -123,9 +124,9 @@ export function RepriceSheet({ items, onFinish, onClose }) {
       setSaveState('failed');
       return;
     }
-    const { isOffline } = syncEngine.getState();
+    const isDelayed = isSyncBlocked(syncEngine.getState());
     showToast({
-      message: t(isOffline ? 'common:priceChangedOffline' : 'reprice.saved', { count }),
+      message: t(isDelayed ? 'common:priceChangedOffline' : 'reprice.saved', { count }),
     });
     onFinish(plan.skippedItems);
   }

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useSyncEngine } from '../../../context/StockContext';
 import { useToast } from '../../../context/ToastContext';
 import { buildEditDraft, buildItemUpdate, getDraftKey } from '../../../domain/itemDrafts';
+import { isOnMarketplace } from '../../../domain/itemStatus';
+import { isSyncBlocked } from '../../../domain/syncSummary';
 import { useInputFormat } from '../../../hooks/useInputFormat';
 import { useStoredDraft } from '../form/useDraft';
 import { useItemForm } from '../form/useItemForm';
@@ -30,9 +32,9 @@ export function useEditForm(item, refusalId) {
       syncEngine.updateItem(item.id, fields, previousFields),
     );
     if (!isSaved) return;
-    const isOldPriceLive =
-      'ownPrice' in fields && item.status === 'listed' && syncEngine.getState().isOffline;
-    if (isOldPriceLive) showToast({ message: t('priceChangedOffline') });
+    const isOldPriceVisible =
+      'ownPrice' in fields && isOnMarketplace(item) && isSyncBlocked(syncEngine.getState());
+    if (isOldPriceVisible) showToast({ message: t('priceChangedOffline') });
     navigation.goBack();
   }
 
