@@ -19,7 +19,7 @@ const APPEARANCES = {
 };
 
 /** The key under `common:status` that describes `item` now, its uploads included. */
-export function useDisplayStatus(item) {
+function useDisplayStatus(item) {
   const hasFailedUpload = useStockState((state) =>
     item.photos.some((photo) => state.uploads.get(photo.id)?.state === 'failed'),
   );

@@ -13,6 +13,7 @@ import {
   MAX_REGISTRATION_NO_LENGTH,
   SECTORS,
 } from '../../domain/accountInput';
+import { toggleValue } from '../../domain/toggleValue';
 
 /** `errors` are the codes of `parseApplication`. `onChange` receives the changed `values` only. */
 export function ApplicationFields({ values, errors = {}, onChange }) {
@@ -62,7 +63,6 @@ function SectorChips({ sectors, onChange }) {
     <View style={styles.chips}>
       {SECTORS.map((sector) => {
         const isSelected = sectors.includes(sector);
-        const otherSectors = sectors.filter((otherSector) => otherSector !== sector);
         return (
           <Chip
             key={sector}
@@ -70,7 +70,7 @@ function SectorChips({ sectors, onChange }) {
             label={t(`sectors.${sector}`)}
             isSelected={isSelected}
             TrailingIcon={isSelected ? Check : undefined}
-            onPress={() => onChange(isSelected ? otherSectors : [...sectors, sector])}
+            onPress={() => onChange(toggleValue(sectors, sector))}
           />
         );
       })}

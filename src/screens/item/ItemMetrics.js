@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { colors, spacing } from '../../constants/theme';
 import { useStockState } from '../../context/StockContext';
-import { countDaysBetween, getDaysInStock, isAged } from '../../domain/ageing';
+import { getDaysInStock, getDaysUntilSale, isAged } from '../../domain/ageing';
 import { getWeekStart } from '../../domain/calendar';
 import { useNow } from '../../hooks/useNow';
 import { useStaleViewsTime } from '../../hooks/useWeekViews';
@@ -47,11 +47,7 @@ export function AgeMetric({ item }) {
     >
       {isAgedItem && <Caption>{t('aged')}</Caption>}
       {item.status === 'sold' && (
-        <Caption>
-          {t('common:soldAfter', {
-            count: countDaysBetween(Date.parse(item.createdAt), Date.parse(item.soldAt)),
-          })}
-        </Caption>
+        <Caption>{t('common:soldAfter', { count: getDaysUntilSale(item) })}</Caption>
       )}
     </Metric>
   );

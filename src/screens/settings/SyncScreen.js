@@ -1,5 +1,4 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 
@@ -13,8 +12,9 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { spacing } from '../../constants/theme';
-import { useStockState, useSyncEngine } from '../../context/StockContext';
+import { useStockState } from '../../context/StockContext';
 import { groupRefusals, groupUploadsByItem } from '../../domain/syncSummary';
+import { useManualSync } from '../../hooks/useManualSync';
 
 export function SyncScreen({ navigation }) {
   const { t } = useTranslation('sync');
@@ -86,18 +86,9 @@ function SyncSectionHeading({ section: { key, data } }) {
 
 function SyncNowButton() {
   const { t } = useTranslation('sync');
-  const syncEngine = useSyncEngine();
-  const [isPending, setIsPending] = useState(false);
+  const { isPending, startSync } = useManualSync();
 
-  async function handlePress() {
-    setIsPending(true);
-    await syncEngine.syncNow();
-    setIsPending(false);
-  }
-
-  return (
-    <Button label={t('syncNow')} Icon={RefreshCw} isLoading={isPending} onPress={handlePress} />
-  );
+  return <Button label={t('syncNow')} Icon={RefreshCw} isLoading={isPending} onPress={startSync} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
+import { isAccessError } from '../../api/errors';
 import { useToast } from '../../context/ToastContext';
 import { getErrorMessage } from '../../i18n/errorMessages';
 
@@ -10,8 +11,8 @@ export function useRequestErrorToast() {
   const { showToast } = useToast();
 
   return function showRequestError(error) {
-    // These two replace the screen with one that explains them.
-    if (error.status === 401 || error.code === 'business_inactive') return;
+    // An access error replaces the screen with one that explains it.
+    if (isAccessError(error)) return;
     showToast({ message: getErrorMessage(t, error), Icon: TriangleAlert });
   };
 }

@@ -7,7 +7,7 @@ import { ADD_ITEM_BUTTON_INSET } from './AddItemButton';
 import { NoMatchState } from './NoMatchState';
 import { StockRow } from './StockRow';
 import { useSession } from '../../context/SessionContext';
-import { getDaysInStock, isAged } from '../../domain/ageing';
+import { getDaysInStock, getDaysUntilSale, isAged } from '../../domain/ageing';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useShelfActions } from '../../hooks/useShelfActions';
@@ -53,7 +53,7 @@ export function StockList({ query, selection, now, weekViewCounts }) {
     <StockRow
       item={item}
       currency={currency}
-      dayCount={getDaysInStock(item, item.status === 'sold' ? Date.parse(item.soldAt) : now)}
+      dayCount={item.status === 'sold' ? getDaysUntilSale(item) : getDaysInStock(item, now)}
       isAged={isAged(item, now)}
       viewCount={weekViewCounts.get(item.id) ?? 0}
       isCompact={isCompact}

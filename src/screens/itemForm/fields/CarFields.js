@@ -5,25 +5,19 @@ import { FieldPair } from './FieldPair';
 import { MonthField } from './MonthField';
 import { NumberField } from './NumberField';
 import { Notice } from '../../../components/Notice';
-import { splitDateString, toDateString } from '../../../domain/calendar';
+import { getMonthStart, toDateString } from '../../../domain/calendar';
 import { isCoeExpired } from '../../../domain/coe';
 import { useNow } from '../../../hooks/useNow';
 import { FieldAnchor } from '../form/FormScreen';
 
 const COE_TERM_MONTHS = 120;
 
-/** The first day of the month that is `monthCount` months after `monthString`. */
-function addMonths(monthString, monthCount) {
-  const { year, month } = splitDateString(monthString);
-  return toDateString(new Date(year, month - 1 + monthCount));
-}
-
 export function CarFields({ form }) {
   const { t } = useTranslation('itemForm');
   const today = toDateString(useNow());
   const { regMonth, coeExpiry, mileageText } = form.values;
   const isCoeValid = !form.errors.coeExpiry;
-  const defaultCoeExpiry = regMonth ? addMonths(regMonth, COE_TERM_MONTHS) : today;
+  const defaultCoeExpiry = regMonth ? getMonthStart(regMonth, COE_TERM_MONTHS) : today;
 
   return (
     <>
@@ -41,7 +35,7 @@ export function CarFields({ form }) {
             label={t('fields.coeExpiry')}
             value={coeExpiry}
             initialDate={isCoeValid ? coeExpiry : defaultCoeExpiry}
-            minimumDate={regMonth ? addMonths(regMonth, 1) : undefined}
+            minimumDate={regMonth ? getMonthStart(regMonth, 1) : undefined}
             error={form.getError('coeExpiry')}
             onChange={(date) => form.setValues({ coeExpiry: date })}
           />

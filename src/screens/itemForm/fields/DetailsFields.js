@@ -3,14 +3,14 @@ import { ChipField } from './ChipField';
 import { PickListFields } from './PickListFields';
 import { BOX_CONTENTS, CONDITIONS } from '../../../constants/item';
 import { hasBoxContents } from '../../../domain/itemFormValues';
-import { toggleOption } from '../../../domain/pickListOptions';
+import { toggleValue } from '../../../domain/toggleValue';
 
 /** The attributes of the form's category. */
 export function DetailsFields({ form }) {
   const { category, boxContents } = form.values;
 
   function toggleBoxContent(boxContent) {
-    const selectedContents = toggleOption(boxContents, boxContent);
+    const selectedContents = toggleValue(boxContents, boxContent);
     form.setValues({
       boxContents: BOX_CONTENTS.filter((value) => selectedContents.includes(value)),
     });

@@ -1,13 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../constants/theme';
-
-const MIN_TWO_COLUMN_WIDTH = 370;
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 
 /** Two fields side by side, or stacked on a narrow phone, with large text or with `isStacked`. */
 export function FieldPair({ isStacked = false, children: [firstField, secondField] }) {
-  const { width, fontScale } = useWindowDimensions();
-  const isRow = !isStacked && width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+  const isCompact = useIsCompactLayout();
+  const isRow = !isStacked && !isCompact;
   return (
     <View style={isRow ? styles.row : styles.stack}>
       <View style={isRow && styles.column}>{firstField}</View>

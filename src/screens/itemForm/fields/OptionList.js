@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +6,10 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { SingleTapPressable } from '../../../components/DoubleTapGuard';
 import { Notice } from '../../../components/Notice';
+import { getOptionRowStyle, OptionRow } from '../../../components/OptionRow';
 import { SearchField } from '../../../components/SearchField';
 import { MAX_TEXT_LENGTH } from '../../../constants/item';
-import { colors, radii, sizes, spacing } from '../../../constants/theme';
+import { colors, spacing } from '../../../constants/theme';
 import {
   filterOptions,
   removeDuplicateOptions,
@@ -114,31 +114,6 @@ function Caption({ text }) {
   );
 }
 
-function OptionRow({ role, label, isSelected, onPress }) {
-  return (
-    <SingleTapPressable
-      role={role}
-      aria-label={label}
-      aria-checked={isSelected}
-      onPress={onPress}
-      style={({ pressed }) => [
-        styles.row,
-        isSelected && styles.selected,
-        pressed && styles.pressed,
-      ]}
-    >
-      <AppText
-        weight={isSelected ? 'bold' : 'regular'}
-        color={isSelected ? colors.brandDark : colors.text}
-        style={styles.label}
-      >
-        {label}
-      </AppText>
-      {isSelected && <Check size={20} color={colors.brandDark} />}
-    </SingleTapPressable>
-  );
-}
-
 function NewValueRow({ value, onPress }) {
   const { t } = useTranslation('itemForm');
   return (
@@ -146,7 +121,7 @@ function NewValueRow({ value, onPress }) {
       <SingleTapPressable
         role="button"
         onPress={onPress}
-        style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+        style={({ pressed }) => getOptionRowStyle({ isPressed: pressed })}
       >
         <Plus size={20} color={colors.brandDark} />
         <AppText weight="medium" color={colors.brandDark} style={styles.label}>
@@ -159,18 +134,6 @@ function NewValueRow({ value, onPress }) {
 
 const styles = StyleSheet.create({
   caption: { paddingHorizontal: 14, paddingVertical: spacing.sm },
-  row: {
-    minHeight: sizes.control - 2,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginBottom: 2,
-    paddingHorizontal: 14,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.md,
-  },
-  selected: { backgroundColor: colors.brandTint },
-  pressed: { backgroundColor: colors.border },
   label: { flex: 1 },
   newValue: { marginTop: spacing.xs, borderTopWidth: 1, borderTopColor: colors.border },
 });

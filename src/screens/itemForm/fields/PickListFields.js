@@ -8,7 +8,8 @@ import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { useStockState } from '../../../context/StockContext';
-import { listOptions, listRecentBrands, toggleOption } from '../../../domain/pickListOptions';
+import { listOptions, listRecentBrands } from '../../../domain/pickListOptions';
+import { toggleValue } from '../../../domain/toggleValue';
 import { FieldAnchor } from '../form/FormScreen';
 
 const MAX_HALF_WIDTH_TEXT_LENGTH = 13;
@@ -97,9 +98,7 @@ function PickListSheet({ form, field, onChangeField }) {
             options={getOptions('material')}
             selectedOptions={materials}
             optionRole="checkbox"
-            onSelect={(material) =>
-              form.setValues({ materials: toggleOption(materials, material) })
-            }
+            onSelect={(material) => form.setValues({ materials: toggleValue(materials, material) })}
           />
           {materialsError && <Notice tone="brand" message={materialsError} />}
           <Button label={t('common:actions.done')} onPress={closeSheet} />

@@ -7,7 +7,7 @@ import { MAX_OWN_PRICE } from '../../../constants/item';
 import { colors, fontWeights, radii, spacing, typography } from '../../../constants/theme';
 import { useSession } from '../../../context/SessionContext';
 import { calculateRetailPrice, getCurrencySymbol } from '../../../domain/money';
-import { formatPriceInput, parsePrice } from '../../../domain/numberInput';
+import { formatPriceInput, INCOMPLETE_INPUT_ERRORS, parsePrice } from '../../../domain/numberInput';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useInputFormat } from '../../../hooks/useInputFormat';
 
@@ -27,7 +27,7 @@ export function PriceField({ value, onChangeText, isSubmitted, savedItem, ...inp
   const inputFormat = useInputFormat();
   const { currency } = inputFormat;
   const { value: ownPrice, error } = parsePrice(value, inputFormat);
-  const isIncomplete = ['required', 'invalid_separator'].includes(error) || /^[0.,]+$/.test(value);
+  const isIncomplete = INCOMPLETE_INPUT_ERRORS.includes(error) || /^[0.,]+$/.test(value);
   const variant = value.length > MAX_LARGE_TEXT_LENGTH ? 'title' : 'display';
 
   function getErrorMessage() {

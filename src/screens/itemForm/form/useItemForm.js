@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDraft } from './useDraft';
 import { parseFormValues } from '../../../domain/itemFormValues';
+import { INCOMPLETE_INPUT_ERRORS } from '../../../domain/numberInput';
 import { useInputFormat } from '../../../hooks/useInputFormat';
 import { useNow } from '../../../hooks/useNow';
 
@@ -26,9 +27,6 @@ export const FIELDS_BY_STEP = {
 };
 const ALL_FIELDS = Object.values(FIELDS_BY_STEP).flat();
 
-// An unfinished form has these errors too, so they show only after Next or Save.
-const INCOMPLETE_INPUT_CODES = ['required', 'invalid_separator'];
-
 /** The values, validation and saving that Add Item and Edit Item share. */
 export function useItemForm(draftKey, initialDraft) {
   const { t } = useTranslation('itemForm');
@@ -51,7 +49,7 @@ export function useItemForm(draftKey, initialDraft) {
 
   function getError(name) {
     const code = errors[name];
-    const isHidden = INCOMPLETE_INPUT_CODES.includes(code) && !submittedFields.includes(name);
+    const isHidden = INCOMPLETE_INPUT_ERRORS.includes(code) && !submittedFields.includes(name);
     return code && !isHidden ? t([`errors.${name}.${code}`, 'errors.invalid']) : undefined;
   }
 
