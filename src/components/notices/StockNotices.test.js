@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildItem } from '../../../dev/fakes/factories';
-import { flushPromises, openTab, pressButton, renderApp } from '../../../dev/jest/renderApp';
+import { announceChange, openTab, pressButton, renderApp } from '../../../dev/jest/renderApp';
 import { storeUnsentWork } from '../../../dev/jest/storeUnsentWork';
 
 jest.useFakeTimers();
@@ -19,8 +19,7 @@ function setServerStatus(apiClient, items, status) {
 
 async function announceStatus(apiClient, items, status) {
   setServerStatus(apiClient, items, status);
-  act(() => apiClient.announceChange());
-  await flushPromises();
+  await announceChange(apiClient);
 }
 
 async function renderWithLateTakeOff(items) {

@@ -15,11 +15,8 @@ import {
   restartApp,
   startItem,
   takePhoto,
-  typeText,
 } from '../../../dev/jest/itemForm';
-import { flushPromises, pressButton } from '../../../dev/jest/renderApp';
-
-const getHeading = (name) => screen.getByRole('heading', { name });
+import { flushPromises, getHeading, pressButton, typeText } from '../../../dev/jest/renderApp';
 
 async function fillBagForm() {
   const app = await renderAppWithCamera();

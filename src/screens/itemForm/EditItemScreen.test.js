@@ -11,9 +11,8 @@ import {
   renderAppWithCamera,
   restartApp,
   takePhoto,
-  typeText,
 } from '../../../dev/jest/itemForm';
-import { flushPromises, pressButton } from '../../../dev/jest/renderApp';
+import { announceChange, pressButton, typeText } from '../../../dev/jest/renderApp';
 
 const PHOTOS = ['a', 'b', 'c'].map((id) => buildPhoto({ id }));
 const NEW_PHOTO_ID = expect.stringMatching(/^[\da-f-]{36}$/);
@@ -27,8 +26,7 @@ async function openEditItem(overrides) {
 
   async function receiveChanges(changes) {
     app.apiClient.server.changeItem(item.id, changes);
-    app.apiClient.announceChange();
-    await flushPromises();
+    await announceChange(app.apiClient);
   }
 
   const getSentOperations = () => pushOperations.mock.calls.flat(2);

@@ -4,7 +4,13 @@ import { RefreshControl } from 'react-native';
 import { buildItem } from '../../../dev/fakes/factories';
 import { createFakeApiClient } from '../../../dev/fakes/fakeApiClient';
 import { getPastTimestamp } from '../../../dev/fakes/timestamps';
-import { flushPromises, openTab, pressButton, renderApp } from '../../../dev/jest/renderApp';
+import {
+  flushPromises,
+  getButton,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../../dev/jest/renderApp';
 import {
   getRowNames,
   pressFilterChip,
@@ -29,8 +35,6 @@ const ITEMS = [
   buildCar('MX-5', 10, { ownPrice: 2_000_000, carDetails: EXPIRING_DETAILS }),
 ];
 const ITEM_VIEWS = [{ itemId: ITEMS[1].id, weekStart: WEEK_START, count: 12 }];
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 beforeEach(() => jest.useFakeTimers({ now: NOW }));
 afterEach(() => jest.useRealTimers());

@@ -4,8 +4,13 @@ import { StockRowContent } from './StockRowContent';
 import { buildItem, buildMember, buildPhoto } from '../../../dev/fakes/factories';
 import { createFakeApiClient } from '../../../dev/fakes/fakeApiClient';
 import { getPastTimestamp } from '../../../dev/fakes/timestamps';
-import { createTestServices, flushPromises, pressButton } from '../../../dev/jest/renderApp';
-import { announceChange, getRow, renderStock, searchStock } from '../../../dev/jest/stockScreen';
+import {
+  announceChange,
+  createTestServices,
+  flushPromises,
+  pressButton,
+} from '../../../dev/jest/renderApp';
+import { getRow, renderStock, searchStock } from '../../../dev/jest/stockScreen';
 import { ApiError } from '../../api/errors';
 
 // Counts the renders of the real component.

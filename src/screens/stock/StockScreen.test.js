@@ -4,9 +4,8 @@ import { RefreshControl } from 'react-native';
 import { buildItem } from '../../../dev/fakes/factories';
 import { createFakeApiClient } from '../../../dev/fakes/fakeApiClient';
 import { getPastTimestamp } from '../../../dev/fakes/timestamps';
-import { flushPromises, pressButton } from '../../../dev/jest/renderApp';
+import { announceChange, flushPromises, pressButton } from '../../../dev/jest/renderApp';
 import {
-  announceChange,
   getRowNames,
   pressFilterChip,
   renderStock,

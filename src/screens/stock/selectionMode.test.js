@@ -2,14 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { buildItem } from '../../../dev/fakes/factories';
-import { openTab, pressButton } from '../../../dev/jest/renderApp';
-import {
-  announceChange,
-  getRow,
-  pressFilterChip,
-  renderStock,
-  searchStock,
-} from '../../../dev/jest/stockScreen';
+import { announceChange, getHeading, openTab, pressButton } from '../../../dev/jest/renderApp';
+import { getRow, pressFilterChip, renderStock, searchStock } from '../../../dev/jest/stockScreen';
 
 const ITEMS = [
   buildItem({ category: 'bag', ownPrice: 2_450_000 }),
@@ -20,7 +14,6 @@ const ITEMS = [
 
 const getServerValues = (apiClient, field) =>
   ITEMS.map((item) => apiClient.server.getItem(item.id)[field]);
-const getHeading = (name) => screen.getByRole('heading', { name });
 
 async function renderWithAllSelected() {
   const app = await renderStock({ items: ITEMS });

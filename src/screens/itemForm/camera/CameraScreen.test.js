@@ -15,11 +15,9 @@ import {
   TINY_IMAGE_URI,
   UNREADABLE_IMAGE_URI,
 } from '../../../../dev/jest/itemForm';
-import { flushPromises, pressButton } from '../../../../dev/jest/renderApp';
+import { flushPromises, getButton, pressButton } from '../../../../dev/jest/renderApp';
 
 const IMAGE_URI = 'file:///cache/picked.jpg';
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 async function openCamera({ isGranted = true } = {}) {
   const app = await renderAppWithCamera();

@@ -9,13 +9,11 @@ import {
   pressOption,
   renderAppWithCamera,
   startItem,
-  typeText,
 } from '../../../../dev/jest/itemForm';
-import { flushPromises, pressButton } from '../../../../dev/jest/renderApp';
+import { flushPromises, getButton, pressButton, typeText } from '../../../../dev/jest/renderApp';
 
 const SEARCH_LABEL = 'Search or type your own';
 
-const getButton = (name) => screen.getByRole('button', { name });
 const listOptionLabels = (name) =>
   screen.getAllByRole('radio', { name }).map((option) => option.props.accessibilityLabel);
 
