@@ -1,5 +1,6 @@
 import { changePriceElsewhere, lowerPrice } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
+import { openAddItem, saveAsBag, takePhoto } from './support/itemForm';
 import { answerDialog, getButton, getText, openItem, openTab } from './support/locators';
 import { startTestServer } from '../dev/harness/testServer';
 
@@ -20,6 +21,27 @@ const testWithOwnServer = test.extend({
     await stop();
   },
 });
+
+testWithOwnServer(
+  'a photo uploaded from this phone still has its thumbnail offline',
+  async ({ page, server, dealer, signIn }) => {
+    await signIn(dealer.email);
+    await openAddItem(page);
+    await takePhoto(page);
+    const download = page.waitForEvent('requestfinished', {
+      predicate: (request) => request.url().endsWith('/thumbnail'),
+      timeout: 0,
+    });
+    await saveAsBag(page);
+    await download;
+    await server.stop();
+
+    await page.reload();
+    await openTab(page, 'Stock');
+
+    await expect(page.locator('img[src$="/thumbnail"]')).toHaveJSProperty('naturalWidth', 320);
+  },
+);
 
 testWithOwnServer(
   'an offline cold start shows the stock and its thumbnails',

@@ -19,6 +19,11 @@ body {
   visibility: hidden;
 }
 
+/* Text shrinks below its longest word, as on a phone. */
+[dir='auto'] {
+  min-width: 0;
+}
+
 /* Fields draw their own focus border, as on a phone. */
 input,
 textarea {

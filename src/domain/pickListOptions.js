@@ -61,14 +61,9 @@ export function filterOptions(options, query) {
 
 /** The option's own spelling if `text` names one, otherwise the cleaned text. */
 export function resolveTypedOption(options, text) {
-  const key = normalizeSearchText(text);
-  return options.find((option) => normalizeSearchText(option) === key) ?? cleanSingleLineText(text);
-}
-
-export function toggleOption(selectedOptions, option) {
-  return selectedOptions.includes(option)
-    ? selectedOptions.filter((selectedOption) => selectedOption !== option)
-    : [...selectedOptions, option];
+  // Other punctuation can be significant: "Prius+" is not "Prius".
+  const getKey = (value) => normalizeSearchText(value).replace(/[ -]/g, '');
+  return options.find((option) => getKey(option) === getKey(text)) ?? cleanSingleLineText(text);
 }
 
 /** Lower is better; -1 is no match. */

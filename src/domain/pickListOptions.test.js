@@ -101,9 +101,10 @@ describe('resolveTypedOption', () => {
   it.each([
     ['hermes', 'Hermès'],
     [' ＨＥＲＭＥＳ ', 'Hermès'],
+    ['jaeger lecoultre', 'Jaeger-LeCoultre'],
     ['Prius+', 'Prius+'],
     ['  Delvaux   Paris ', 'Delvaux Paris'],
   ])('resolves %j to %j', (text, expected) => {
-    expect(resolveTypedOption(['Hermès', 'Prius'], text)).toBe(expected);
+    expect(resolveTypedOption(['Hermès', 'Jaeger-LeCoultre', 'Prius'], text)).toBe(expected);
   });
 });

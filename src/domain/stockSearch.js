@@ -11,7 +11,7 @@ const searchEntries = new WeakMap();
 function getSearchEntry(item) {
   let entry = searchEntries.get(item);
   if (!entry) {
-    const fields = [getItemName(item), item.stockReference, item.notes];
+    const fields = [getItemName(item), ...item.materials, item.stockReference, item.notes];
     const text = foldText(fields.join(FIELD_DELIMITER));
     entry = { text, compactText: removeSeparators(text) };
     searchEntries.set(item, entry);
@@ -29,8 +29,12 @@ function createTermPredicate(term) {
   return (item) => getSearchEntry(item).compactText.includes(compactTerm);
 }
 
-/** Returns the items whose brand, model, stock reference and notes contain every term of `query`. */
+/** Returns the items whose name, materials, stock reference and notes have every term of `query`. */
 export function searchItems(items, query) {
-  const terms = foldText(query).split(/\s+/).filter(Boolean);
+  // "Van Cleef and Arpels" must find "Van Cleef & Arpels".
+  const terms = foldText(query)
+    .replace(/ and\b/g, ' ')
+    .split(/\s+/)
+    .filter(Boolean);
   return terms.reduce((matches, term) => matches.filter(createTermPredicate(term)), items);
 }

@@ -6,6 +6,7 @@ const ITEMS = [
   buildItem({ brand: 'Honda', model: 'CR-V', stockReference: 'SJK 1234 A' }),
   buildItem({ brand: 'Mazda', model: '3', stockReference: 'LOT-007' }),
   buildItem({ brand: 'Mazda', model: 'CX-5', stockReference: 'SMA8339B' }),
+  buildItem({ brand: 'Van Cleef & Arpels', model: 'Alhambra', materials: ['Rose gold'] }),
 ];
 
 const searchModels = (query) => searchItems(ITEMS, query).map((item) => item.model);
@@ -18,6 +19,7 @@ describe('searchItems', () => {
     ['spaces in the query', 'sma 8339 b', 'CX-5'],
     ['full-width forms', 'ＳＪＫ１２３４', 'CR-V'],
     ['the space between brand and model', 'mazda3', '3'],
+    ['"and" in place of "&"', 'van cleef and arpels', 'Alhambra'],
     ['leading zeros', 'lot 7', '3'],
   ])('ignores %s', (_, query, expectedModel) => {
     expect(searchModels(query)).toEqual([expectedModel]);
@@ -25,6 +27,10 @@ describe('searchItems', () => {
 
   it.each(['consign', '寄卖'])('finds "%s" in the notes', (query) => {
     expect(searchModels(query)).toEqual(['Kelly 28']);
+  });
+
+  it('finds a material', () => {
+    expect(searchModels('rose gold')).toEqual(['Alhambra']);
   });
 
   it('finds the last digits of a stock reference', () => {

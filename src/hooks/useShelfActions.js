@@ -63,8 +63,10 @@ function createShelfActions({ syncEngine, showToast, showSaveError, t }) {
     if (returnedIds.length === 0) {
       showRelistedToast(itemIds);
     } else {
+      const listedIds = filterByStatus(itemIds, 'listed');
+      const relistedMessage = listedIds.length > 0 ? getMessage('relisted', listedIds) : '';
       showToast({
-        message: getMessage('restocked', returnedIds),
+        message: `${relistedMessage} ${getMessage('restocked', returnedIds)}`.trim(),
         action: { label: t('actions.listNow'), onPress: () => relistItems(returnedIds) },
       });
     }

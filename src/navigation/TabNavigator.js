@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, typography } from '../constants/theme';
 import { useToast } from '../context/ToastContext';
+import { useUploadedThumbnailCache } from '../hooks/useUploadedThumbnailCache';
 import { OverviewScreen } from '../screens/overview/OverviewScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StockScreen } from '../screens/stock/StockScreen';
@@ -26,6 +27,7 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { clearToasts } = useToast();
+  useUploadedThumbnailCache();
 
   // A toast names items and can write to the store, so none may outlive a sign-out or suspension.
   useEffect(() => () => clearToasts(), [clearToasts]);

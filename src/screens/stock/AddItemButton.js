@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { SingleTapPressable } from '../../components/DoubleTapGuard';
 import { colors, radii, shadows, spacing } from '../../constants/theme';
 
 const BUTTON_SIZE = 56;
@@ -16,7 +17,7 @@ export function AddItemButton({ hasLabel = false }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Pressable
+    <SingleTapPressable
       role="button"
       aria-label={t('actions.addItem')}
       onPress={() => navigation.navigate('AddItem')}
@@ -28,7 +29,7 @@ export function AddItemButton({ hasLabel = false }) {
           {t('actions.addItem')}
         </AppText>
       )}
-    </Pressable>
+    </SingleTapPressable>
   );
 }
 

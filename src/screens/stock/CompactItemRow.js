@@ -1,6 +1,7 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { SingleTapPressable } from '../../components/DoubleTapGuard';
 import { ItemPhoto } from '../../components/ItemPhoto';
 import { colors, spacing } from '../../constants/theme';
 import { getItemName } from '../../domain/itemName';
@@ -10,7 +11,7 @@ const PHOTO_SIZE = 48;
 /** An item's photo and name above `detail`. `onPress` receives the item's id. */
 export function CompactItemRow({ item, detail, onPress }) {
   return (
-    <Pressable
+    <SingleTapPressable
       role="button"
       onPress={() => onPress(item.id)}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
@@ -24,7 +25,7 @@ export function CompactItemRow({ item, detail, onPress }) {
           {detail}
         </AppText>
       </View>
-    </Pressable>
+    </SingleTapPressable>
   );
 }
 

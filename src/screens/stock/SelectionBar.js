@@ -3,10 +3,11 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RepriceSheet } from './RepriceSheet';
 import { AppText } from '../../components/AppText';
+import { SingleTapPressable } from '../../components/DoubleTapGuard';
 import { colors, radii, shadows, spacing } from '../../constants/theme';
 import { planRelist, planTakeOff } from '../../domain/bulkActions';
 import { canEdit, canRelist, canTakeOff } from '../../domain/itemStatus';
@@ -14,7 +15,7 @@ import { useShelfActions } from '../../hooks/useShelfActions';
 
 function BarButton({ label, Icon, disabled, onPress }) {
   return (
-    <Pressable
+    <SingleTapPressable
       role="button"
       disabled={disabled}
       onPress={onPress}
@@ -28,7 +29,7 @@ function BarButton({ label, Icon, disabled, onPress }) {
       <AppText variant="caption" weight="medium" color={colors.textOnDark} isCentered>
         {label}
       </AppText>
-    </Pressable>
+    </SingleTapPressable>
   );
 }
 

@@ -3,10 +3,11 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { StockRowContent } from './StockRowContent';
 import { SwipeableRow } from './SwipeableRow';
+import { SingleTapPressable } from '../../components/DoubleTapGuard';
 import { ItemPhoto } from '../../components/ItemPhoto';
 import { colors, radii, shadows, spacing } from '../../constants/theme';
 import { canRelist, canTakeOff } from '../../domain/itemStatus';
@@ -66,7 +67,7 @@ export const StockRow = memo(function StockRow({
       onOpen={() => actions.startSwipe(item)}
       onClose={() => actions.endSwipe(item)}
     >
-      <Pressable
+      <SingleTapPressable
         testID="stock-row"
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelecting ? isSelected : undefined}
@@ -86,7 +87,7 @@ export const StockRow = memo(function StockRow({
         />
         {isSelecting && <SelectionMark isSelected={isSelected} />}
         <StockRowContent item={item} isCompact={isCompact} {...contentProps} />
-      </Pressable>
+      </SingleTapPressable>
     </SwipeableRow>
   );
 });

@@ -1,15 +1,16 @@
 import { useEffect, useLayoutEffect, useRef } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { AppText } from '../../components/AppText';
+import { SingleTapPressable } from '../../components/DoubleTapGuard';
 import { colors, radii, spacing } from '../../constants/theme';
 
 const ACTION_WIDTH = 128;
 
 function ActionButton({ label, Icon, backgroundColor, onPress }) {
   return (
-    <Pressable
+    <SingleTapPressable
       role="button"
       onPress={onPress}
       style={({ pressed }) => [styles.button, { backgroundColor }, pressed && styles.pressed]}
@@ -18,7 +19,7 @@ function ActionButton({ label, Icon, backgroundColor, onPress }) {
       <AppText variant="small" weight="bold" color={colors.textOnDark} isCentered>
         {label}
       </AppText>
-    </Pressable>
+    </SingleTapPressable>
   );
 }
 

@@ -133,6 +133,18 @@ describe('take off and relist', () => {
     expect(getServerValues(apiClient, 'status')).toEqual(expectedStatuses);
   });
 
+  it('reports both the relisted and the restocked items', async () => {
+    await renderStock({ items: [ITEMS[2], buildItem({ status: 'returned' })] });
+    await pressButton('Select');
+    await pressButton('Select all');
+
+    await pressButton('Relist');
+
+    expect(
+      screen.getByText(/Submariner is back on the marketplace. Mazda 3 is back in stock/),
+    ).toBeOnTheScreen();
+  });
+
   it('relists on one Undo only the items that were taken off', async () => {
     const { apiClient } = await renderWithAllSelected();
     await pressButton('Take Off Shelf');

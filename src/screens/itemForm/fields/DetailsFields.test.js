@@ -81,6 +81,16 @@ describe('pick lists', () => {
     expect(screen.queryByRole('button', { name: /^Use “/ })).not.toBeOnTheScreen();
   });
 
+  it('keeps a material that is still in the search field on Done', async () => {
+    await openDetails('Bag');
+    await pressButton(/^Material:/);
+    await typeText(SEARCH_LABEL, 'Raffia');
+
+    await pressButton('Done');
+
+    expect(getButton('Material: Raffia')).toBeOnTheScreen();
+  });
+
   it('takes listed and typed materials together', async () => {
     await openDetails('Bag');
     await pressButton(/^Material:/);

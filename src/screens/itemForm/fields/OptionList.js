@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { SingleTapPressable } from '../../../components/DoubleTapGuard';
 import { Notice } from '../../../components/Notice';
 import { getOptionRowStyle, OptionRow } from '../../../components/OptionRow';
@@ -20,14 +21,17 @@ const INITIAL_ROW_COUNT = 16;
 
 /**
  * A search field above `options`, for a tall BottomSheet. `recentOptions` come first, and a value
- * that is not listed can be typed. `optionRole` is 'radio' or 'checkbox'.
+ * that is not listed can be typed. `optionRole` is 'radio' or 'checkbox'. `onDone` adds a Done
+ * button, which first selects a value that is still in the search field.
  */
 export function OptionList({
   options,
   recentOptions = [],
   selectedOptions,
   optionRole = 'radio',
+  error,
   onSelect,
+  onDone,
 }) {
   const { t } = useTranslation('itemForm');
   const [query, setQuery] = useState('');
@@ -38,6 +42,7 @@ export function OptionList({
   const isListed = allOptions.includes(typedValue);
   const isTooLong = [...typedValue].length > MAX_TEXT_LENGTH;
   const isNewValue = typedValue !== '' && !isListed && !isTooLong;
+  const isComplete = isListed || (isNewValue && matches.length === 0);
 
   function selectOption(option) {
     setQuery('');
@@ -45,7 +50,13 @@ export function OptionList({
   }
 
   function submitQuery() {
-    if (isListed || (isNewValue && matches.length === 0)) selectOption(typedValue);
+    if (isComplete) selectOption(typedValue);
+  }
+
+  function finishSelection() {
+    if (isTooLong) return;
+    if (isComplete && !selectedOptions.includes(typedValue)) onSelect(typedValue);
+    onDone();
   }
 
   function buildSections() {
@@ -102,6 +113,8 @@ export function OptionList({
         stickySectionHeadersEnabled={false}
         keyboardShouldPersistTaps="handled"
       />
+      {error && <Notice tone="brand" message={error} />}
+      {onDone && <Button label={t('common:actions.done')} onPress={finishSelection} />}
     </>
   );
 }

@@ -5,8 +5,6 @@ import { FieldPair } from './FieldPair';
 import { OptionList } from './OptionList';
 import { SelectField } from './SelectField';
 import { BottomSheet } from '../../../components/BottomSheet';
-import { Button } from '../../../components/Button';
-import { Notice } from '../../../components/Notice';
 import { useStockState } from '../../../context/StockContext';
 import { listOptions, listRecentBrands } from '../../../domain/pickListOptions';
 import { toggleValue } from '../../../domain/toggleValue';
@@ -56,7 +54,6 @@ function PickListSheet({ form, field, onChangeField }) {
   const pickLists = useStockState((state) => state.pickLists);
   const items = useStockState((state) => state.items);
   const { category, brand, model, materials } = form.values;
-  const materialsError = form.getError('materials');
   const getOptions = (listField) =>
     listOptions(pickLists, items, { category, field: listField, brand });
   const closeSheet = () => onChangeField(null);
@@ -93,16 +90,14 @@ function PickListSheet({ form, field, onChangeField }) {
         />
       )}
       {field === 'materials' && (
-        <>
-          <OptionList
-            options={getOptions('material')}
-            selectedOptions={materials}
-            optionRole="checkbox"
-            onSelect={(material) => form.setValues({ materials: toggleValue(materials, material) })}
-          />
-          {materialsError && <Notice tone="brand" message={materialsError} />}
-          <Button label={t('common:actions.done')} onPress={closeSheet} />
-        </>
+        <OptionList
+          options={getOptions('material')}
+          selectedOptions={materials}
+          optionRole="checkbox"
+          onSelect={(material) => form.setValues({ materials: toggleValue(materials, material) })}
+          error={form.getError('materials')}
+          onDone={closeSheet}
+        />
       )}
     </BottomSheet>
   );

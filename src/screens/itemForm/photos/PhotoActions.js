@@ -48,6 +48,7 @@ export function PhotoActions({ editor, photo, color, onRetake }) {
           Icon={Icon}
           label={t(`photos.${name}`)}
           color={color}
+          isSingleTap={name === 'remove'}
           disabled={editor.isBusy || disabled}
           onPress={onPress}
         />

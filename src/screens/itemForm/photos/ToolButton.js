@@ -1,12 +1,22 @@
 import { Pressable, StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { SingleTapPressable } from '../../../components/DoubleTapGuard';
 import { colors, radii, sizes, spacing } from '../../../constants/theme';
 
-/** An icon above its label. */
-export function ToolButton({ Icon, label, color = colors.textOnDark, disabled, onPress, style }) {
+/** An icon above its label. With `isSingleTap`, a double tap counts once. */
+export function ToolButton({
+  Icon,
+  label,
+  color = colors.textOnDark,
+  isSingleTap = false,
+  disabled,
+  onPress,
+  style,
+}) {
+  const Container = isSingleTap ? SingleTapPressable : Pressable;
   return (
-    <Pressable
+    <Container
       role="button"
       aria-label={label}
       disabled={disabled}
@@ -22,7 +32,7 @@ export function ToolButton({ Icon, label, color = colors.textOnDark, disabled, o
       <AppText variant="caption" color={color} isCentered maxFontSizeMultiplier={1.3}>
         {label}
       </AppText>
-    </Pressable>
+    </Container>
   );
 }
 
