@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { getButton, getText } from './support/locators';
 import { expectRowNames, getFilterChip } from './support/stockList';
+import { recordCurrentViews } from './support/views';
 import { getPastTimestamp } from '../dev/fakes/timestamps';
 import { DAY_MS, getWeekStart, toDateString } from '../src/domain/calendar';
 
@@ -62,8 +63,8 @@ test('"Worth a look" opens the aged items with no views this week', async ({
     { model: 'Explorer', createdAt: getPastTimestamp(70) },
     { model: 'Datejust', createdAt: getPastTimestamp(5) },
   ]);
+  await recordCurrentViews(marketplace, viewedItem.id, 4);
   await marketplace.recordViews([
-    { itemId: viewedItem.id, weekStart: getWeekStart(Date.now()), count: 4 },
     { itemId: previouslyViewedItem.id, weekStart: getWeekStart(Date.now(), -1), count: 9 },
   ]);
   await signIn(dealer.email);

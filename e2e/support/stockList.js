@@ -18,7 +18,7 @@ export function getFilterChip(page, name) {
 }
 
 /** FlashList positions recycled rows absolutely, so the document's order is not the display order. */
-export function listRowNames(page) {
+function listRowNames(page) {
   return getRows(page).evaluateAll((rows) =>
     rows
       .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
