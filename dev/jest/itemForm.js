@@ -8,8 +8,6 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { createTestServices, flushPromises, openTab, pressButton, renderApp } from './renderApp';
 
-export { typeText } from './renderApp';
-
 export const { takePictureAsync } = jest.requireMock('expo-camera');
 
 export const UNREADABLE_IMAGE_URI = 'file:///cache/unreadable.jpg';

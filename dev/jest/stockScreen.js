@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { flushPromises, openTab, renderApp } from './renderApp';
+import { flushPromises, openTab, renderApp, typeText } from './renderApp';
 
 /** Renders the app on its Stock tab. Takes and returns what `renderApp` does. */
 export async function renderStock(options) {
@@ -30,15 +30,8 @@ export async function pressFilterChip(name) {
   await flushPromises();
 }
 
-export async function searchStock(text) {
-  fireEvent.changeText(screen.getByLabelText('Search stock'), text);
-  await flushPromises();
-}
-
-/** Makes the open app pull from the fake server. */
-export async function announceChange(apiClient) {
-  act(() => apiClient.announceChange());
-  await flushPromises();
+export function searchStock(text) {
+  return typeText('Search stock', text);
 }
 
 /** Leaves every later pull pending. */

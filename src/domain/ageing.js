@@ -6,13 +6,9 @@ const AGED_AFTER_DAYS = 60;
 
 export const AGE_BANDS = ['upTo30', 'from31To60', 'over60'];
 
-/** Whole days from `startTime` to `endTime` (epoch ms); 0 if the phone's clock is behind. */
-export function countDaysBetween(startTime, endTime) {
-  return Math.max(0, Math.floor((endTime - startTime) / DAY_MS));
-}
-
+/** Whole days from `createdAt` to `now`; 0 if the phone's clock is behind. */
 export function getDaysInStock(item, now) {
-  return countDaysBetween(Date.parse(item.createdAt), now);
+  return Math.max(0, Math.floor((now - Date.parse(item.createdAt)) / DAY_MS));
 }
 
 export function getDaysUntilSale(item) {

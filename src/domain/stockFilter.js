@@ -2,6 +2,7 @@ import { createAgeClassifier, getCutoffTimestamp } from './ageing';
 import { toDateString } from './calendar';
 import { getCoeWarningDate } from './coe';
 import { isHeld } from './itemStatus';
+import { toggleValue } from './toggleValue';
 
 const RECENT_SALE_DAYS = 30;
 const NEVER_HELD_STATUSES = ['returned', 'recentlySold', 'sold'];
@@ -86,11 +87,10 @@ export function isOptionSelected(filter, { criterion, value }) {
 /** Selects `option`, or removes it if it is selected. */
 export function toggleOption(filter, option) {
   const { criterion, value } = option;
-  const isSelected = isOptionSelected(filter, option);
   if (criterion === 'categories') {
-    const otherCategories = filter.categories.filter((category) => category !== value);
-    return { ...filter, categories: isSelected ? otherCategories : [...otherCategories, value] };
+    return { ...filter, categories: toggleValue(filter.categories, value) };
   }
+  const isSelected = isOptionSelected(filter, option);
   return updateFilter(filter, { [criterion]: isSelected ? DEFAULT_FILTER[criterion] : value });
 }
 
