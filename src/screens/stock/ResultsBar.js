@@ -24,7 +24,8 @@ export function ResultsBar({ itemCount, hiddenCount, sortOrder, now, onSortPress
       <AppText
         variant="small"
         color={colors.textSecondary}
-        aria-live="polite"
+        // Text ignores aria-live.
+        accessibilityLiveRegion="polite"
         style={styles.summary}
       >
         {summaryParts.filter(Boolean).join(' · ')}

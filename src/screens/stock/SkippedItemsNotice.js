@@ -11,6 +11,7 @@ import { IconButton } from '../../components/IconButton';
 import { formatItemNames } from '../../components/notices/formatItemNames';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { getItemName } from '../../domain/itemName';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const MAX_UNVIRTUALIZED_COUNT = 12;
 
@@ -25,6 +26,7 @@ export function SkippedItemsNotice({ skippedItems, onItemPress, onDismiss }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = t('skipped.title', { count: skippedItems.length });
   const isLongList = skippedItems.length > MAX_UNVIRTUALIZED_COUNT;
+  useAnnouncement(title);
 
   function handleItemPress(itemId) {
     setIsSheetOpen(false);
