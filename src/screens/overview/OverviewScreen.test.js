@@ -87,7 +87,7 @@ describe('figures', () => {
   it.each([
     [
       'Stock held, at your prices, $140,000, 3 items · 2 listed, 1 off shelf',
-      'Stock held',
+      'Listed or off shelf',
       ['Mazda 2', 'Mazda 3', 'Mazda MX-5'],
     ],
     ['Sold in 30 days, 1', 'Sold in 30 days', ['Mazda 6']],
