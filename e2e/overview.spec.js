@@ -80,7 +80,7 @@ test('"Worth a look" opens a car whose COE is running out', async ({ page, deale
   await dealer.createItems([{ category: 'car', brand: 'Honda', model: 'Vezel', carDetails }]);
   await signIn(dealer.email);
 
-  await getText(page, /^COE ends/).click();
+  await getText(page, /^COE expires/).click();
 
   await expect(page.getByRole('heading', { name: 'Honda Vezel' })).toBeVisible();
 });

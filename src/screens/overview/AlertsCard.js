@@ -54,8 +54,10 @@ export function AlertsCard({ alerts, currency, now, onFigurePress, onItemPress }
       return `${age} · ${formatMoney(item.ownPrice, currency)}`;
     }
     const { coeExpiry } = item.carDetails;
-    const hasEnded = isCoeExpired(coeExpiry, toDateString(now));
-    return t(hasEnded ? 'alerts.coeEnded' : 'alerts.coeEnds', { date: formatDate(coeExpiry) });
+    const hasExpired = isCoeExpired(coeExpiry, toDateString(now));
+    return t(hasExpired ? 'alerts.coeExpired' : 'alerts.coeExpires', {
+      date: formatDate(coeExpiry),
+    });
   }
 
   return (

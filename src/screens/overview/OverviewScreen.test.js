@@ -179,8 +179,8 @@ describe('Most viewed this week', () => {
 
 describe('Worth a look', () => {
   it.each([
-    ['2027-03-14', 'COE ends 14 Mar 2027'],
-    ['2027-01-09', 'COE ended 9 Jan 2027'],
+    ['2027-03-14', 'COE expires 14 Mar 2027'],
+    ['2027-01-09', 'COE expired 9 Jan 2027'],
   ])('describes a coeExpiry of %s as "%s"', async (coeExpiry, expectedText) => {
     await renderApp({
       items: [buildCar('3', 1, { carDetails: { ...EXPIRING_DETAILS, coeExpiry } })],
