@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { TextField } from '../../../components/TextField';
-import { mapCaretIndex, regroupNumberInput } from '../../../domain/numberInput';
+import { mapCaretIndex, regroupNumberInput } from '../../../domain/digitGrouping';
 import { useInputFormat } from '../../../hooks/useInputFormat';
 
 /** A TextField that groups thousands as the user types, and keeps the caret beside its digit. */
