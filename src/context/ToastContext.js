@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { createContext, useContext, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
@@ -9,20 +9,22 @@ const ACTION_DURATION_MS = 8000;
 function createToastQueue() {
   const waitingToasts = [];
   let isToastVisible = false;
+  let hideTimeoutId;
 
   function showNextToast() {
     isToastVisible = false;
+    clearTimeout(hideTimeoutId);
     if (waitingToasts.length > 0) showToast(waitingToasts.shift());
   }
 
   function showToast({ message, Icon = Check, action }) {
     isToastVisible = true;
     AccessibilityInfo.announceForAccessibility(message);
-    Toast.show({
-      props: { message, Icon, action },
-      visibilityTime: action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
-      onHide: showNextToast,
-    });
+    Toast.show({ props: { message, Icon, action }, autoHide: false, onHide: showNextToast });
+    // The library's autoHide cancels the previous toast's timer only after the next render, so
+    // that timer could hide this toast and its Undo.
+    clearTimeout(hideTimeoutId);
+    hideTimeoutId = setTimeout(Toast.hide, action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
   }
 
   function queueToast(toast) {
@@ -33,6 +35,7 @@ function createToastQueue() {
   /** Hides the visible toast and drops the waiting ones. */
   function clearToasts() {
     waitingToasts.length = 0;
+    clearTimeout(hideTimeoutId);
     Toast.hide();
   }
 
@@ -43,6 +46,7 @@ const ToastContext = createContext(null);
 
 export function ToastProvider({ children }) {
   const [toastQueue] = useState(createToastQueue);
+  useEffect(() => toastQueue.clearToasts, [toastQueue]);
   return <ToastContext value={toastQueue}>{children}</ToastContext>;
 }
 
