@@ -8,17 +8,19 @@ const MAX_SHARD_LENGTH = 330_000;
  */
 export function createShardedMap(memberStorage, { name, shardCapacity }) {
   const values = new Map();
-  const shardIndexById = new Map();
   const shards = [];
+  // Only a write needs it, so it is not built at start-up.
+  let shardIndexById = null;
   const getShardKey = (shardIndex) => `${name}/${shardIndex}`;
 
-  function indexShard(shardIndex, entries) {
+  function indexShard(entries, shardIndex) {
+    entries.forEach(([id]) => shardIndexById.set(id, shardIndex));
+  }
+
+  function setShard(shardIndex, entries) {
     shards[shardIndex] = entries;
     // Indexed access: destructuring allocates an iterator for each entry, which slows start-up.
-    entries.forEach((entry) => {
-      values.set(entry[0], entry[1]);
-      shardIndexById.set(entry[0], shardIndex);
-    });
+    entries.forEach((entry) => values.set(entry[0], entry[1]));
   }
 
   /** Rejects if a shard is unreadable, or if fewer than `minShardCount` are in `storedKeys`. */
@@ -28,7 +30,7 @@ export function createShardedMap(memberStorage, { name, shardCapacity }) {
     const keys = Array.from({ length }, (_, shardIndex) => getShardKey(shardIndex));
     (await memberStorage.read(keys)).forEach((entries, shardIndex) => {
       if (!Array.isArray(entries)) throw new Error(`Shard ${keys[shardIndex]} is unreadable`);
-      indexShard(shardIndex, entries);
+      setShard(shardIndex, entries);
     });
   }
 
@@ -39,7 +41,8 @@ export function createShardedMap(memberStorage, { name, shardCapacity }) {
       return;
     }
     await memberStorage.writeText(getShardKey(shardIndex), text);
-    indexShard(shardIndex, entries);
+    setShard(shardIndex, entries);
+    indexShard(entries, shardIndex);
   }
 
   async function splitShard(shardIndex, entries) {
@@ -76,6 +79,10 @@ export function createShardedMap(memberStorage, { name, shardCapacity }) {
   }
 
   async function setEntries(entries) {
+    if (entries.length > 0 && !shardIndexById) {
+      shardIndexById = new Map();
+      shards.forEach(indexShard);
+    }
     await replaceEntries(entries.filter(([id]) => values.has(id)));
     await appendEntries(entries.filter(([id]) => !values.has(id)));
   }
