@@ -17,7 +17,13 @@ async function revokeTokenWithUnsentTakeOff({ page, server, dealer, signIn }) {
   await page.getByText('You’ve been signed out').waitFor();
 }
 
-test('a change queued before a suspension is sent after reactivation', async ({ page, context, dealer, marketplace, signIn }) => {
+test('a change queued before a suspension is sent after reactivation', async ({
+  page,
+  context,
+  dealer,
+  marketplace,
+  signIn,
+}) => {
   const item = await dealer.createListedItem({ ownPrice: 100_000 });
   await signIn(dealer.email);
   await openItem(page, ITEM_NAME);
@@ -43,7 +49,12 @@ test('a suspension reaches an open app', async ({ page, dealer, marketplace, sig
   await expect(getText(page, 'Account suspended')).toBeVisible();
 });
 
-test('after a revoked token, unsent work goes out when the same member signs in', async ({ page, server, dealer, signIn }) => {
+test('after a revoked token, unsent work goes out when the same member signs in', async ({
+  page,
+  server,
+  dealer,
+  signIn,
+}) => {
   const item = await dealer.createListedItem();
   await revokeTokenWithUnsentTakeOff({ page, server, dealer, signIn });
 
@@ -52,7 +63,12 @@ test('after a revoked token, unsent work goes out when the same member signs in'
   await expect.poll(async () => (await dealer.getItem(item.id)).status).toBe('offShelf');
 });
 
-test('a second member on the same phone neither sees nor sends the work of the first', async ({ page, server, dealer, signIn }) => {
+test('a second member on the same phone neither sees nor sends the work of the first', async ({
+  page,
+  server,
+  dealer,
+  signIn,
+}) => {
   const item = await dealer.createListedItem();
   const secondDealer = await createDealer(server);
   await revokeTokenWithUnsentTakeOff({ page, server, dealer, signIn });
@@ -76,7 +92,12 @@ test('sign-out says how much work is unsent', async ({ page, dealer, signIn }) =
   await expect(page.getByRole('alertdialog')).toContainText('1 unsent change');
 });
 
-test('sign-out works offline and erases the unsent work', async ({ page, context, dealer, signIn }) => {
+test('sign-out works offline and erases the unsent work', async ({
+  page,
+  context,
+  dealer,
+  signIn,
+}) => {
   const item = await dealer.createListedItem();
   await signIn(dealer.email);
   await takeOffOffline(page, ITEM_NAME);

@@ -4,7 +4,12 @@ import { getText, openTab } from './support/locators';
 
 const CSV_PART_PATTERN = /^Content-Type: text\/csv.*?\n\n(.*?)\n--/ms;
 
-test('"E-mail me the stock book" mails a CSV of the stock', async ({ page, server, dealer, signIn }) => {
+test('"E-mail me the stock book" mails a CSV of the stock', async ({
+  page,
+  server,
+  dealer,
+  signIn,
+}) => {
   await dealer.createItems([{ brand: '周大福', model: '=1+1', ownPrice: 123_456 }]);
   await signIn(dealer.email);
 
@@ -12,10 +17,17 @@ test('"E-mail me the stock book" mails a CSV of the stock', async ({ page, serve
 
   const { source } = await server.mailbox.waitForMessage(dealer.email, /stock book/i);
   const csv = Buffer.from(source.match(CSV_PART_PATTERN)[1], 'base64').toString();
-  expect(csv.split('\r\n')[1].split(',')).toEqual(expect.arrayContaining(['周大福', "'=1+1", '1234.56']));
+  expect(csv.split('\r\n')[1].split(',')).toEqual(
+    expect.arrayContaining(['周大福', "'=1+1", '1234.56']),
+  );
 });
 
-test('Settings shows a margin that the marketplace changed', async ({ page, dealer, marketplace, signIn }) => {
+test('Settings shows a margin that the marketplace changed', async ({
+  page,
+  dealer,
+  marketplace,
+  signIn,
+}) => {
   await signIn(dealer.email);
   await openTab(page, 'Settings');
 

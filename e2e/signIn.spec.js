@@ -6,7 +6,11 @@ import { expect, test } from './support/fixtures';
 import { getButton, getText } from './support/locators';
 
 test.describe('sign-in', () => {
-  test('accepts a mixed-case address and a code pasted with a space', async ({ page, server, dealer }) => {
+  test('accepts a mixed-case address and a code pasted with a space', async ({
+    page,
+    server,
+    dealer,
+  }) => {
     await requestCode(page, ` ${dealer.email.toUpperCase()} `);
     await page.getByLabel('6-digit code').waitFor();
     const code = await server.mailbox.getSignInCode(dealer.email);
@@ -55,7 +59,12 @@ test.describe('sign-in', () => {
 });
 
 test.describe('application', () => {
-  test('reaches Overview once the marketplace approves it', async ({ page, server, marketplace, signIn }) => {
+  test('reaches Overview once the marketplace approves it', async ({
+    page,
+    server,
+    marketplace,
+    signIn,
+  }) => {
     const email = createEmail();
     await signIn(email);
     await fillApplication(page, { name: 'Ubi Motors', registrationNo: randomUUID() });

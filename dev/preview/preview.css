@@ -24,6 +24,11 @@ body {
   min-width: 0;
 }
 
+/* expo-camera mirrors a webcam's preview. A phone's back camera is not mirrored. */
+video {
+  transform: none !important;
+}
+
 /* Fields draw their own focus border, as on a phone. */
 input,
 textarea {

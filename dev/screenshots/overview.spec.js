@@ -40,12 +40,17 @@ test('Overview, narrow and in Chinese', async ({ page, dealer, signIn, captureSc
 });
 
 test('Overview and Stock, empty', async ({ page, server, signIn, captureScreen }) => {
-  await signIn((await createDealer(server)).email);
+  const dealer = await createDealer(server);
+  await signIn(dealer.email);
   await getText(page, 'No stock yet').waitFor();
   await captureScreen('overview-empty');
 
   await openTab(page, 'Stock');
   await captureScreen('stock-empty');
+
+  await server.marketplace.recordSale(await dealer.createListedItem());
+  await getText(page, 'Everything has sold').last().waitFor();
+  await captureScreen('stock-all-sold');
 });
 
 test('Overview and Stock, first download', async ({ page, dealer, signIn, captureScreen }) => {

@@ -139,3 +139,22 @@ test('a sale, uploads and a suspension, for staff', async ({
   await getText(page, 'Account suspended').waitFor();
   await captureScreen('suspended');
 });
+
+test('an unreadable change', async ({ page, dealer, signIn, captureScreen }) => {
+  await signIn(dealer.email);
+  await getText(page, 'Days in stock').waitFor();
+  await page.evaluate(
+    (key) =>
+      new Promise((resolve) => {
+        indexedDB.open('lotbook-storage').onsuccess = ({ target }) => {
+          const transaction = target.result.transaction('values', 'readwrite');
+          transaction.objectStore('values').put('{"truncated', key);
+          transaction.oncomplete = () => resolve();
+        };
+      }),
+    `stock/${dealer.member.id}/operations/1`,
+  );
+  await page.reload();
+  await openSetting(page, 'Sync');
+  await captureScreen('sync-unreadable-change');
+});

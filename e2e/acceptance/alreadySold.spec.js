@@ -1,7 +1,13 @@
 import { expect, test } from '../support/fixtures';
 import { getButton, getText, openItem } from '../support/locators';
 
-test('taking off an item that sold while offline shows "Already sold"', async ({ page, context, dealer, marketplace, signIn }) => {
+test('taking off an item that sold while offline shows "Already sold"', async ({
+  page,
+  context,
+  dealer,
+  marketplace,
+  signIn,
+}) => {
   const item = await dealer.createListedItem();
   await signIn(dealer.email);
   await openItem(page, 'Rolex Submariner');
@@ -12,7 +18,9 @@ test('taking off an item that sold while offline shows "Already sold"', async ({
 
   await context.setOffline(false);
 
-  await expect(page.getByRole('alertdialog', { name: 'Already sold' })).toContainText('Rolex Submariner');
+  await expect(page.getByRole('alertdialog', { name: 'Already sold' })).toContainText(
+    'Rolex Submariner',
+  );
   await expect(getText(page, 'Sold')).toBeVisible();
   expect((await dealer.getItem(item.id)).status).toBe('sold');
 });

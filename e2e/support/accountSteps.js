@@ -51,6 +51,11 @@ export async function lowerPrice(page) {
 /** Changes the price of `item` from another phone of `dealer`. */
 export function changePriceElsewhere(dealer, item, ownPrice) {
   return dealer.applyOperations([
-    { type: 'updateItem', itemId: item.id, fields: { ownPrice }, previousFields: { ownPrice: item.ownPrice } },
+    {
+      type: 'updateItem',
+      itemId: item.id,
+      fields: { ownPrice },
+      previousFields: { ownPrice: item.ownPrice },
+    },
   ]);
 }

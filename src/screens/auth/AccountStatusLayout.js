@@ -11,9 +11,7 @@ import { spacing } from '../../constants/theme';
 export function AccountStatusLayout({ Icon, tone, title, message, actions, children }) {
   const { t } = useTranslation();
   return (
-    <Screen
-      header={<ScreenHeader title={t('appName')} leading={<Logo size={30} />} />}
-    >
+    <Screen header={<ScreenHeader title={t('appName')} leading={<Logo size={30} />} />}>
       <EmptyState Icon={Icon} tone={tone} title={title} message={message} style={styles.summary} />
       {children}
       <View style={styles.actions}>{actions}</View>

@@ -32,7 +32,9 @@ export function MemberRow({ member, onRemoved }) {
     <View style={styles.row}>
       <IconBadge {...BADGES[isInvited ? 'invited' : member.role]} size={36} />
       <View accessible style={styles.texts}>
-        <AppText variant="small" weight="medium">{member.email}</AppText>
+        <AppText variant="small" weight="medium">
+          {member.email}
+        </AppText>
         <AppText variant="small" color={isInvited ? colors.warning : colors.textSecondary}>
           {isOwnRow ? `${roleName} · ${t('team.you')}` : roleName}
         </AppText>
