@@ -1,8 +1,8 @@
-import { createDealer } from '../dev/harness/dealerAccounts';
-import { createDealerClient } from '../dev/harness/dealerClient';
 import { lowerPrice, openSetting, signOut, takeOffOffline } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
 import { getButton, getText, openItem, openTab } from './support/locators';
+import { createDealer } from '../dev/harness/dealerAccounts';
+import { createDealerClient } from '../dev/harness/dealerClient';
 
 const ITEM_NAME = 'Rolex Submariner';
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { signInDealer } from '../dev/harness/dealerAccounts';
 import { createEmail, fillApplication, getWrongCode, requestCode } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
 import { getButton, getText } from './support/locators';
+import { signInDealer } from '../dev/harness/dealerAccounts';
 
 test.describe('sign-in', () => {
   test('accepts a mixed-case address and a code pasted with a space', async ({

@@ -1,7 +1,7 @@
-import { signInDealer } from '../dev/harness/dealerAccounts';
 import { createEmail, openSetting } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
 import { answerDialog, getButton, getText, openTab } from './support/locators';
+import { signInDealer } from '../dev/harness/dealerAccounts';
 
 function inviteMember(dealer) {
   return dealer.sendRequest('POST', '/members', { email: createEmail() });
