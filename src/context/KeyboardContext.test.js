@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { renderApp } from '../../dev/jest/renderApp';
 import { requestCode } from '../../dev/jest/signInSteps';
 
+jest.useFakeTimers();
+
 const BOTTOM_INSET = 34;
 const TAB_BAR_HEIGHT = 56 + BOTTOM_INSET;
 const KEYBOARD_HEIGHT = 300;

@@ -5,6 +5,8 @@ import { pressButton, renderApp } from '../../../dev/jest/renderApp';
 import { storeUnsentWork } from '../../../dev/jest/storeUnsentWork';
 import { ApiError } from '../../api/errors';
 
+jest.useFakeTimers();
+
 const items = [buildItem(), buildItem()];
 
 function storeTakeOffs() {
