@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AgeChart } from './AgeChart';
@@ -20,7 +20,8 @@ import { RefreshableScreen } from '../stock/RefreshableScreen';
 
 function OverviewContent({ navigation, currency }) {
   const now = useNow();
-  const items = useStockState((state) => state.items);
+  // Deferred, so that a change made on another screen paints before these figures are recounted.
+  const items = useDeferredValue(useStockState((state) => state.items));
   const weekViewCounts = useWeekViewCounts(now);
   const overview = useMemo(
     () => calculateOverview(items, { now, weekViewCounts }),

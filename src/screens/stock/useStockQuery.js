@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { useStockState } from '../../context/StockContext';
 import { DEFAULT_FILTER, filterItems } from '../../domain/stockFilter';
@@ -10,7 +10,8 @@ import { DEFAULT_SORT_ORDER, sortItems } from '../../domain/stockSort';
  * `requestedFilter` object replaces the filter and clears the search.
  */
 export function useStockQuery({ requestedFilter = DEFAULT_FILTER, now, weekViewCounts }) {
-  const allItems = useStockState((state) => state.items);
+  // Deferred, so that a change made on Item Detail paints before this list is rebuilt.
+  const allItems = useDeferredValue(useStockState((state) => state.items));
   const [filter, setFilter] = useState(requestedFilter);
   const [searchText, setSearchText] = useState('');
   const [sortOrder, setSortOrder] = useState(DEFAULT_SORT_ORDER);
