@@ -5,6 +5,7 @@ import { advanceTime } from '../../../dev/jest/advanceTime';
 import { openTab, pressButton, renderApp } from '../../../dev/jest/renderApp';
 import { addItemWithPhoto, storeUnsentWork } from '../../../dev/jest/storeUnsentWork';
 import { ApiError } from '../../api/errors';
+import { MAX_RETRY_DELAY_MS } from '../../sync/backoff';
 
 jest.useFakeTimers();
 
@@ -91,7 +92,9 @@ describe('Waiting photos', () => {
     const uploadPhoto = jest.spyOn(app.apiClient, 'uploadPhoto');
     uploadPhoto.mockRejectedValue(new ApiError({ status: 500, code: 'server_error' }));
     await openSync(app);
-    for (let retryCount = 0; retryCount < 4; retryCount += 1) await advanceTime(15_000);
+    for (let retryCount = 0; retryCount < 4; retryCount += 1) {
+      await advanceTime(MAX_RETRY_DELAY_MS);
+    }
     uploadPhoto.mockRestore();
 
     await pressButton('Retry Mazda 3');
