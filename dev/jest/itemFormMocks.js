@@ -1,5 +1,4 @@
-// Mocks of the native modules behind the item form. `renderAppWithCamera` in itemForm.js gives
-// their functions a behaviour.
+// Mocks of the native modules behind the item form. mediaMocks.js gives them a behaviour.
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

@@ -11,12 +11,11 @@ import {
   pickRegistrationMonth,
   pressOption,
   PRICE_LABEL,
-  renderAppWithCamera,
-  restartApp,
   startItem,
   takePhoto,
-} from '../../../dev/jest/itemForm';
+} from '../../../dev/jest/itemFormSteps';
 import { flushPromises, getHeading, pressButton, typeText } from '../../../dev/jest/renderApp';
+import { renderAppWithCamera, restartApp } from '../../../dev/jest/renderAppWithCamera';
 
 async function fillBagForm() {
   const app = await renderAppWithCamera();

@@ -8,11 +8,10 @@ import {
   pickDate,
   pressOption,
   PRICE_LABEL,
-  renderAppWithCamera,
-  restartApp,
   takePhoto,
-} from '../../../dev/jest/itemForm';
+} from '../../../dev/jest/itemFormSteps';
 import { announceChange, pressButton, typeText } from '../../../dev/jest/renderApp';
+import { renderAppWithCamera, restartApp } from '../../../dev/jest/renderAppWithCamera';
 
 const PHOTOS = ['a', 'b', 'c'].map((id) => buildPhoto({ id }));
 const NEW_PHOTO_ID = expect.stringMatching(/^[\da-f-]{36}$/);

@@ -8,14 +8,16 @@ import {
   openAddItem,
   pickFromLibrary,
   pressOption,
-  renderAppWithCamera,
-  setCameraPermission,
   takePhoto,
+} from '../../../../dev/jest/itemFormSteps';
+import {
+  setCameraPermission,
   takePictureAsync,
   TINY_IMAGE_URI,
   UNREADABLE_IMAGE_URI,
-} from '../../../../dev/jest/itemForm';
+} from '../../../../dev/jest/mediaMocks';
 import { flushPromises, getButton, pressButton } from '../../../../dev/jest/renderApp';
+import { renderAppWithCamera } from '../../../../dev/jest/renderAppWithCamera';
 
 const IMAGE_URI = 'file:///cache/picked.jpg';
 

@@ -7,10 +7,10 @@ import {
   pickDate,
   pickRegistrationMonth,
   pressOption,
-  renderAppWithCamera,
   startItem,
-} from '../../../../dev/jest/itemForm';
+} from '../../../../dev/jest/itemFormSteps';
 import { flushPromises, getButton, pressButton, typeText } from '../../../../dev/jest/renderApp';
+import { renderAppWithCamera } from '../../../../dev/jest/renderAppWithCamera';
 
 const SEARCH_LABEL = 'Search or type your own';
 

@@ -1,70 +1,12 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Camera } from 'expo-camera';
-import { ImageManipulator } from 'expo-image-manipulator';
-import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-import { createTestServices, flushPromises, openTab, pressButton, renderApp } from './renderApp';
+import { setLibrarySelection } from './mediaMocks';
+import { flushPromises, openTab, pressButton } from './renderApp';
 
-export const { takePictureAsync } = jest.requireMock('expo-camera');
-
-export const UNREADABLE_IMAGE_URI = 'file:///cache/unreadable.jpg';
-export const TINY_IMAGE_URI = 'file:///cache/tiny.png';
 export const PRICE_LABEL = 'Your price (SGD)';
-
-const ENCODED_IMAGE_URI = 'file:///cache/encoded.jpg';
-const PICK_LISTS = [
-  { category: 'car', field: 'brand', brand: null, values: ['Honda', 'Mazda'] },
-  { category: 'car', field: 'model', brand: 'Mazda', values: ['3', 'CX-5'] },
-  { category: 'bag', field: 'brand', brand: null, values: ['Chanel', 'Hermès', 'Prada'] },
-  { category: 'bag', field: 'model', brand: 'Chanel', values: ['Boy'] },
-  { category: 'bag', field: 'model', brand: 'Hermès', values: ['Birkin 30', 'Kelly 28'] },
-  { category: 'bag', field: 'material', brand: null, values: ['Canvas', 'Togo leather'] },
-];
-
-export function setCameraPermission(isGranted) {
-  const permission = { granted: isGranted, canAskAgain: isGranted };
-  Camera.getCameraPermissionsAsync.mockResolvedValue(permission);
-  Camera.requestCameraPermissionsAsync.mockResolvedValue(permission);
-}
-
-function createManipulatorContext(uri, photoFiles) {
-  async function saveAsync() {
-    photoFiles.temporaryFiles.set(ENCODED_IMAGE_URI, Uint8Array.from([0xff, 0xd8, 0xff, 0xda]));
-    return { uri: ENCODED_IMAGE_URI };
-  }
-
-  async function renderAsync() {
-    if (uri === UNREADABLE_IMAGE_URI) throw new Error(`Could not load the image at ${uri}`);
-    const sizePx = uri === TINY_IMAGE_URI ? 16 : 3024;
-    return { width: sizePx, height: sizePx, saveAsync, release: jest.fn() };
-  }
-
-  return { crop: jest.fn(), rotate: jest.fn(), resize: jest.fn(), release: jest.fn(), renderAsync };
-}
-
-function resetMediaMocks(photoFiles) {
-  setCameraPermission(true);
-  takePictureAsync.mockResolvedValue({ uri: 'file:///cache/capture.jpg' });
-  getPendingResultAsync.mockResolvedValue(null);
-  ImageManipulator.manipulate.mockImplementation((uri) =>
-    createManipulatorContext(uri, photoFiles),
-  );
-}
-
-/** `renderApp` with pick lists and a working camera. */
-export function renderAppWithCamera({ services = createTestServices(), ...options } = {}) {
-  resetMediaMocks(services.photoFiles);
-  return renderApp({ pickLists: PICK_LISTS, services, ...options });
-}
-
-/** Kills and relaunches `app`, a result of `renderAppWithCamera`. */
-export function restartApp(app) {
-  screen.unmount();
-  return renderAppWithCamera(app);
-}
 
 export async function openAddItem() {
   fireEvent.press(screen.getAllByRole('button', { name: 'Add Item' })[0]);
@@ -87,7 +29,7 @@ export async function takePhoto() {
 }
 
 export async function pickFromLibrary(uris, buttonName = 'Library') {
-  launchImageLibraryAsync.mockResolvedValue({ assets: uris.map((uri) => ({ uri })) });
+  setLibrarySelection(uris);
   await pressButton(buttonName);
 }
 
