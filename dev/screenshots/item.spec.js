@@ -41,10 +41,6 @@ test('Item Detail', async ({ page, dealer, captureScreen }) => {
   await getButton(page, 'More actions').click();
   await captureScreen('item-menu');
   await getButton(page, 'Close').click();
-  await getButton(page, 'Change price').click();
-  await page.getByRole('radio', { name: '−5%' }).click();
-  await captureScreen('item-change-price');
-  await getButton(page, 'Close').click();
 
   await openNextItem(page, 'Datejust 41');
   await captureScreen('item-sold');
@@ -69,6 +65,19 @@ test('Item Detail', async ({ page, dealer, captureScreen }) => {
   await dealer.applyOperations([{ type: 'deleteItem', itemId }]);
   await getButton(page, 'Go Back').waitFor();
   await captureScreen('item-deleted');
+});
+
+test('Change price during a sale', async ({ page, dealer, marketplace, captureScreen }) => {
+  const item = (await dealer.listItems()).find(({ model }) => model === '320i');
+  await openTab(page, 'Stock');
+  await openSearchResult(page, 'BMW 320i');
+  await getButton(page, 'Change price').click();
+  await page.getByRole('radio', { name: '−5%' }).click();
+  await captureScreen('item-change-price');
+
+  await marketplace.recordSale(item);
+  await getText(page, 'Already sold').waitFor();
+  await captureScreen('item-change-price-sold');
 });
 
 test('Item Detail with unsent photos', async ({ page, captureScreen }) => {

@@ -1,3 +1,4 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,8 @@ import { Notice } from '../../components/Notice';
 import { colors, spacing } from '../../constants/theme';
 import { useSyncEngine } from '../../context/StockContext';
 import { useToast } from '../../context/ToastContext';
-import { isOnMarketplace } from '../../domain/itemStatus';
+import { getItemName } from '../../domain/itemName';
+import { canEdit, isOnMarketplace } from '../../domain/itemStatus';
 import { adjustPrice } from '../../domain/money';
 import { formatPriceInput, parsePrice } from '../../domain/numberInput';
 import { isSyncBlocked } from '../../domain/syncSummary';
@@ -31,6 +33,7 @@ export function ChangePriceSheet({ item: currentItem, onClose }) {
   const [item] = useState(currentItem);
   const [priceText, setPriceText] = useState(formatPriceInput(item.ownPrice, inputFormat));
   const [saveState, setSaveState] = useState('idle');
+  const itemName = getItemName(currentItem);
   const { currency } = inputFormat;
   const { value: ownPrice, error } = parsePrice(priceText, inputFormat);
 
@@ -43,9 +46,10 @@ export function ChangePriceSheet({ item: currentItem, onClose }) {
       return;
     }
     onClose();
-    // An edit of an item that has sold meanwhile is reported by the "Already sold" notice.
-    if (currentItem.status === 'sold') return;
-    const isOldPriceVisible = isSyncBlocked(syncEngine.getState()) && isOnMarketplace(currentItem);
+    const state = syncEngine.getState();
+    // A sale during the save is reported by the "Already sold" notice.
+    if (state.itemsById.get(item.id)?.status === 'sold') return;
+    const isOldPriceVisible = isSyncBlocked(state) && isOnMarketplace(currentItem);
     const messageKey = isOldPriceVisible ? 'common:priceChangedOffline' : 'changePrice.done';
     showToast({ message: t(messageKey, { price: formatMoney(ownPrice, currency) }), Icon: Tag });
   }
@@ -68,6 +72,22 @@ export function ChangePriceSheet({ item: currentItem, onClose }) {
     );
   }
 
+  if (!canEdit(currentItem)) {
+    return (
+      <BottomSheet
+        title={t('itemForm:edit.sold.title')}
+        onClose={onClose}
+        footer={<Button label={t('itemForm:edit.leave')} onPress={onClose} />}
+      >
+        <Notice
+          tone="dark"
+          Icon={BadgeCheck}
+          message={t('itemForm:edit.sold.message', { itemName })}
+        />
+      </BottomSheet>
+    );
+  }
+
   return (
     <BottomSheet
       title={t('changePrice.title')}
@@ -80,6 +100,9 @@ export function ChangePriceSheet({ item: currentItem, onClose }) {
         />
       }
     >
+      <AppText weight="bold" numberOfLines={2}>
+        {itemName}
+      </AppText>
       <View style={styles.reductions}>
         <AppText color={colors.textSecondary} isTabular>
           {t('changePrice.current', { price: formatMoney(item.ownPrice, currency) })}

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildItem } from '../../../dev/fakes/factories';
-import { pressButton } from '../../../dev/jest/renderApp';
+import { getHeading, pressButton } from '../../../dev/jest/renderApp';
 import { renderItemDetail } from '../../../dev/jest/renderItemDetail';
+import { BottomSheet } from '../../components/BottomSheet';
 
 async function renderChangePrice() {
   const app = await renderItemDetail(buildItem({ ownPrice: 10_000_000 }));
@@ -16,6 +17,22 @@ async function savePrice(text) {
 }
 
 describe('Change price', () => {
+  it('names the item', async () => {
+    await renderChangePrice();
+
+    expect(within(screen.UNSAFE_getByType(BottomSheet)).getByText('Mazda 3')).toBeOnTheScreen();
+  });
+
+  it('replaces the form with "Already sold" when the item sells', async () => {
+    const { changeServerItem } = await renderChangePrice();
+
+    await changeServerItem({ status: 'sold', soldAt: '2027-01-09T01:12:00Z' });
+
+    expect(getHeading('Already sold')).toBeOnTheScreen();
+    expect(screen.getByText('Mazda 3 has been sold, so it can’t be changed.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Save Price' })).not.toBeOnTheScreen();
+  });
+
   it.each([
     ['−3%', '$111,550'],
     ['−5%', '$109,250'],
