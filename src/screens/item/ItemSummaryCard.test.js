@@ -23,12 +23,16 @@ describe('the summary on Item Detail', () => {
     expect(screen.getByText('As of 9:12 am')).toBeOnTheScreen();
   });
 
-  it('shows how long a sold item took to sell', async () => {
-    const dates = { createdAt: '2026-12-01T00:00:00Z', soldAt: '2026-12-13T06:00:00Z' };
+  it.each([
+    ['2026-12-01T23:59:00Z', 'Sold within a day'],
+    ['2026-12-02T00:00:00Z', 'Sold after 1 day'],
+    ['2026-12-13T06:00:00Z', 'Sold after 12 days'],
+  ])('describes a sale at %s as "%s"', async (soldAt, expectedText) => {
+    const item = buildItem({ status: 'sold', createdAt: '2026-12-01T00:00:00Z', soldAt });
 
-    await renderItemDetail(buildItem({ status: 'sold', ...dates }));
+    await renderItemDetail(item);
 
-    expect(screen.getByText('Sold after 12 days')).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it.each([
