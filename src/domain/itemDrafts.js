@@ -17,8 +17,10 @@ import { canEdit } from './itemStatus';
 //   step            the open step of Add Item
 //   isLibraryOpen   whether the system's photo picker is open
 
+const NEW_ITEM_DRAFT_KEY = 'newItem';
+
 export function getDraftKey({ itemId, refusalId }) {
-  return refusalId ?? itemId ?? 'newItem';
+  return refusalId ?? itemId ?? NEW_ITEM_DRAFT_KEY;
 }
 
 /** The refusal `refusalId` and those of the operations that were queued behind it. */
@@ -72,6 +74,17 @@ export function buildItemUpdate({ loadedFields, values }, inputFormat, now) {
     fields: pickKeys(editedFields, changedKeys),
     previousFields: pickKeys(loadedFields, changedKeys),
   };
+}
+
+/** The draft that `state` holds under `draftKey`, or null if there is none to resume. */
+export function getResumableDraft(state, draftKey) {
+  const draft = state.drafts[draftKey];
+  return draft && !isDraftObsolete(draft, state) ? draft : null;
+}
+
+/** Whether Add Item would offer to finish an item. */
+export function hasNewItemDraft(state) {
+  return getResumableDraft(state, NEW_ITEM_DRAFT_KEY) !== null;
 }
 
 /** Whether no form can open `draft` any more. */

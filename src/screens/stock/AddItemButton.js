@@ -3,9 +3,12 @@ import Camera from 'lucide-react-native/icons/camera';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { DraftBadge } from './DraftBadge';
 import { AppText } from '../../components/AppText';
 import { SingleTapPressable } from '../../components/DoubleTapGuard';
 import { colors, radii, shadows, spacing } from '../../constants/theme';
+import { useStockState } from '../../context/StockContext';
+import { hasNewItemDraft } from '../../domain/itemDrafts';
 
 const BUTTON_SIZE = 56;
 
@@ -16,10 +19,12 @@ export const ADD_ITEM_BUTTON_INSET = BUTTON_SIZE + 2 * spacing.lg;
 export function AddItemButton({ hasLabel = false }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasDraft = useStockState(hasNewItemDraft);
   return (
     <SingleTapPressable
       role="button"
       aria-label={t('actions.addItem')}
+      accessibilityHint={hasDraft ? t('stock:draftHint') : undefined}
       onPress={() => navigation.navigate('AddItem')}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
@@ -29,6 +34,7 @@ export function AddItemButton({ hasLabel = false }) {
           {t('actions.addItem')}
         </AppText>
       )}
+      {hasDraft && <DraftBadge />}
     </SingleTapPressable>
   );
 }

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useSyncEngine } from '../../../context/StockContext';
 import { listChangedKeys } from '../../../domain/itemChanges';
-import { isDraftObsolete } from '../../../domain/itemDrafts';
+import { getResumableDraft, isDraftObsolete } from '../../../domain/itemDrafts';
 
 // The form keeps its values in memory, and Save reports a full disk.
 function ignoreStorageError() {}
@@ -30,11 +30,7 @@ export function useObsoleteDraftRemoval() {
 /** The draft that was stored under `draftKey` when the screen opened, or null. */
 export function useStoredDraft(draftKey) {
   const syncEngine = useSyncEngine();
-  const [storedDraft] = useState(() => {
-    const state = syncEngine.getState();
-    const draft = state.drafts[draftKey];
-    return draft && !isDraftObsolete(draft, state) ? draft : null;
-  });
+  const [storedDraft] = useState(() => getResumableDraft(syncEngine.getState(), draftKey));
   useObsoleteDraftRemoval();
   return storedDraft;
 }

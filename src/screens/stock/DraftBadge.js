@@ -1,0 +1,32 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '../../constants/theme';
+
+const BADGE_SIZE = 24;
+
+/** Marks an unfinished item, on the top right corner of its parent. */
+export function DraftBadge() {
+  return (
+    <View testID="draft-badge" style={styles.badge}>
+      <Pencil size={12} strokeWidth={2.5} color={colors.text} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    position: 'absolute',
+    top: -spacing.sm,
+    right: -spacing.sm,
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colors.card,
+    borderRadius: radii.pill,
+    backgroundColor: colors.amber,
+    pointerEvents: 'none',
+  },
+});
