@@ -91,6 +91,31 @@ for (const { suffix, strings, prepare } of VARIANTS) {
   });
 }
 
+test('materials in Chinese, and the draft badge', async ({
+  page,
+  dealer,
+  signIn,
+  captureScreen,
+}) => {
+  await signIn(dealer.email);
+  await startItem(page, 'Bag');
+  await fillAttributes(page, 'Hermès', 'Kelly 28');
+  await page.reload();
+  await page.getByTestId('draft-badge').waitFor();
+  await captureScreen('overview-draft');
+
+  await switchToChinese(page);
+  await openTab(page, zh.common.tabs.stock);
+  await page.getByRole('searchbox').fill('金');
+  await captureScreen('stock-materials-zh');
+
+  await getButton(page, zh.common.actions.addItem).click();
+  await getButton(page, zh.itemForm.resume.continue).click();
+  await getSelectField(page, zh.itemForm.fields.materials).click();
+  await page.getByRole('dialog').getByRole('checkbox').first().click();
+  await captureScreen('add-material-picker-zh');
+});
+
 test('camera states', async ({ page, dealer, signIn, captureScreen }) => {
   await signIn(dealer.email);
   await openAddItem(page);

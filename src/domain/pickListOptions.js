@@ -2,6 +2,7 @@ import { normalizeSearchText, removeSeparators } from './searchText';
 import { cleanSingleLineText } from './textInput';
 
 const MAX_RECENT_BRAND_COUNT = 5;
+const NO_MATCH_RANK = Infinity;
 
 /** The marketplace's values for `field`. `brand` selects the list when `field` is "model". */
 export function getPickListValues(pickLists, { category, field, brand }) {
@@ -39,40 +40,47 @@ export function listRecentBrands(items, category) {
     .map(([brand]) => brand);
 }
 
-/** Keeps the first of the options that differ only in case, accents or spacing. */
-export function removeDuplicateOptions(options) {
+/** Keeps the first of the options whose labels differ only in case, accents or spacing. */
+export function removeDuplicateOptions(options, getLabel = String) {
   const optionsByKey = new Map();
   for (const option of options) {
-    const key = normalizeSearchText(option);
+    const key = normalizeSearchText(getLabel(option));
     if (!optionsByKey.has(key)) optionsByKey.set(key, option);
   }
   return [...optionsByKey.values()];
 }
 
-/** The options that contain every word of `query`: exact, prefix and word-prefix matches first. */
-export function filterOptions(options, query) {
+/**
+ * The options whose value or label contains every word of `query`: exact, prefix and word-prefix
+ * matches first.
+ */
+export function filterOptions(options, query, getLabel = String) {
   const normalizedQuery = normalizeSearchText(query);
+  const rankText = (text) => rankMatch(normalizeSearchText(text), normalizedQuery);
   return options
-    .map((option) => ({ option, rank: rankMatch(normalizeSearchText(option), normalizedQuery) }))
-    .filter(({ rank }) => rank >= 0)
+    .map((option) => ({ option, rank: Math.min(rankText(option), rankText(getLabel(option))) }))
+    .filter(({ rank }) => rank !== NO_MATCH_RANK)
     .sort((first, second) => first.rank - second.rank)
     .map(({ option }) => option);
 }
 
-/** The option's own spelling if `text` names one, otherwise the cleaned text. */
-export function resolveTypedOption(options, text) {
+/** The option whose value or label `text` names, otherwise the cleaned text. */
+export function resolveTypedOption(options, text, getLabel = String) {
   // Other punctuation can be significant: "Prius+" is not "Prius".
   const getKey = (value) => normalizeSearchText(value).replace(/[ -]/g, '');
-  return options.find((option) => getKey(option) === getKey(text)) ?? cleanSingleLineText(text);
+  const typedKey = getKey(text);
+  const isMatch = (option) => [option, getLabel(option)].map(getKey).includes(typedKey);
+  return options.find(isMatch) ?? cleanSingleLineText(text);
 }
 
-/** Lower is better; -1 is no match. */
+/** Lower is better. */
 function rankMatch(normalizedOption, normalizedQuery) {
   const compactOption = removeSeparators(normalizedOption);
-  return [
+  const rank = [
     normalizedOption === normalizedQuery,
     compactOption.startsWith(removeSeparators(normalizedQuery)),
     normalizedOption.includes(` ${normalizedQuery}`),
     normalizedQuery.split(' ').every((word) => compactOption.includes(removeSeparators(word))),
   ].indexOf(true);
+  return rank === -1 ? NO_MATCH_RANK : rank;
 }

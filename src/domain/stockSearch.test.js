@@ -33,6 +33,14 @@ describe('searchItems', () => {
     expect(searchModels('rose gold')).toEqual(['Alhambra']);
   });
 
+  it.each(['玫瑰金', 'rose gold'])('finds a material as "%s" after a language change', (query) => {
+    searchItems(ITEMS, query);
+
+    const matches = searchItems(ITEMS, query, () => '玫瑰金');
+
+    expect(matches).toMatchObject([{ model: 'Alhambra' }]);
+  });
+
   it('finds the last digits of a stock reference', () => {
     expect(searchModels('339')).toEqual(['CX-5']);
   });

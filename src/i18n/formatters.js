@@ -1,3 +1,4 @@
+import { translateMaterial } from './materials';
 import { splitDateString, toDateString } from '../domain/calendar';
 import { getCurrencyDecimals, getCurrencySymbol, getMinorUnitCount } from '../domain/money';
 
@@ -42,6 +43,7 @@ function createFormatters(language) {
     formatMonth: (monthString) => monthFormat.format(toUtcTime(monthString)),
     formatMonthName: (month) => monthNameFormat.format(Date.UTC(2000, month - 1)),
     formatDateTime: (instant) => dateTimeFormat.format(new Date(instant)),
+    formatMaterial: (material) => translateMaterial(material, language),
   };
 }
 

@@ -6,6 +6,9 @@ export function formatItemSummary(item, t, formatters) {
           formatters.formatMonth(item.carDetails.regMonth),
           t('common:mileage', { mileageKm: item.carDetails.mileageKm }),
         ]
-      : [item.materials.join(t('common:listSeparator')), t(`common:condition.${item.condition}`)];
+      : [
+          item.materials.map(formatters.formatMaterial).join(t('common:listSeparator')),
+          t(`common:condition.${item.condition}`),
+        ];
   return parts.filter(Boolean).join(' · ');
 }

@@ -8,13 +8,13 @@ import { toDateString } from '../../domain/calendar';
 import { useFormatters } from '../../hooks/useFormatters';
 
 /** The text of each attribute that `item` has, by its key under `item:details`. */
-function formatAttributes(item, t, { formatDate, formatMonth }) {
+function formatAttributes(item, t, { formatDate, formatMaterial, formatMonth }) {
   const { carDetails, luxuryDetails, materials, stockReference } = item;
   const formatList = (values) => values.join(t('common:listSeparator')) || t('details.none');
   return {
     category: t(`common:category.${item.category}`),
     ...(stockReference && { stockReference }),
-    ...(materials.length > 0 && { materials: formatList(materials) }),
+    ...(materials.length > 0 && { materials: formatList(materials.map(formatMaterial)) }),
     condition: t(`common:condition.${item.condition}`),
     ...(carDetails && {
       regMonth: formatMonth(carDetails.regMonth),

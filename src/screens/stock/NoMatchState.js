@@ -9,6 +9,7 @@ import { spacing } from '../../constants/theme';
 import { useStockState } from '../../context/StockContext';
 import { DEFAULT_FILTER, listAppliedOptions } from '../../domain/stockFilter';
 import { searchItems } from '../../domain/stockSearch';
+import { useFormatters } from '../../hooks/useFormatters';
 
 function SoldOutState({ onShowSold }) {
   const { t } = useTranslation('stock');
@@ -32,6 +33,7 @@ function SoldOutState({ onShowSold }) {
 
 export function NoMatchState({ filter, searchText, onFilterChange, onClear }) {
   const { t } = useTranslation('stock');
+  const { formatMaterial } = useFormatters();
   const items = useStockState((state) => state.items);
 
   // The default filter hides only sold items.
@@ -42,7 +44,7 @@ export function NoMatchState({ filter, searchText, onFilterChange, onClear }) {
   }
 
   // The item that a search is for may be outside the filter, for example because it has sold.
-  const unfilteredCount = searchText ? searchItems(items, searchText).length : 0;
+  const unfilteredCount = searchText ? searchItems(items, searchText, formatMaterial).length : 0;
 
   return (
     <EmptyState

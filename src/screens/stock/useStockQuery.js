@@ -4,12 +4,14 @@ import { useStockState } from '../../context/StockContext';
 import { DEFAULT_FILTER, filterItems } from '../../domain/stockFilter';
 import { searchItems } from '../../domain/stockSearch';
 import { DEFAULT_SORT_ORDER, sortItems } from '../../domain/stockSort';
+import { useFormatters } from '../../hooks/useFormatters';
 
 /**
  * The filter, search text and sort order of Stock, and the `items` that they select. Each new
  * `requestedFilter` object replaces the filter and clears the search.
  */
 export function useStockQuery({ requestedFilter = DEFAULT_FILTER, now, weekViewCounts }) {
+  const { formatMaterial } = useFormatters();
   // Deferred, so that a change made on Item Detail paints before this list is rebuilt.
   const allItems = useDeferredValue(useStockState((state) => state.items));
   const [filter, setFilter] = useState(requestedFilter);
@@ -36,7 +38,10 @@ export function useStockQuery({ requestedFilter = DEFAULT_FILTER, now, weekViewC
     () => filterItems(sortedItems, filter, { now, weekViewCounts }),
     [sortedItems, filter, now, weekViewCounts],
   );
-  const items = useMemo(() => searchItems(filteredItems, searchText), [filteredItems, searchText]);
+  const items = useMemo(
+    () => searchItems(filteredItems, searchText, formatMaterial),
+    [filteredItems, searchText, formatMaterial],
+  );
 
   return {
     items,

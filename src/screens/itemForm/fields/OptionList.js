@@ -22,13 +22,15 @@ const INITIAL_ROW_COUNT = 16;
 /**
  * A search field above `options`, for a tall BottomSheet. `recentOptions` come first, and a value
  * that is not listed can be typed. `optionRole` is 'radio' or 'checkbox'. `onDone` adds a Done
- * button, which first selects a value that is still in the search field.
+ * button, which first selects a value that is still in the search field. `getLabel` gives the text
+ * of an option that is not shown as it is stored.
  */
 export function OptionList({
   options,
   recentOptions = [],
   selectedOptions,
   optionRole = 'radio',
+  getLabel = String,
   error,
   onSelect,
   onDone,
@@ -37,8 +39,8 @@ export function OptionList({
   const [query, setQuery] = useState('');
   const typedOptions = selectedOptions.filter((option) => option && !options.includes(option));
   const allOptions = removeDuplicateOptions([...recentOptions, ...typedOptions, ...options]);
-  const matches = filterOptions(allOptions, query);
-  const typedValue = resolveTypedOption(allOptions, query);
+  const matches = filterOptions(allOptions, query, getLabel);
+  const typedValue = resolveTypedOption(allOptions, query, getLabel);
   const isListed = allOptions.includes(typedValue);
   const isTooLong = [...typedValue].length > MAX_TEXT_LENGTH;
   const isNewValue = typedValue !== '' && !isListed && !isTooLong;
@@ -72,7 +74,7 @@ export function OptionList({
     return (
       <OptionRow
         role={optionRole}
-        label={option}
+        label={getLabel(option)}
         isSelected={selectedOptions.includes(option)}
         onPress={() => selectOption(option)}
       />

@@ -6,8 +6,13 @@ import { OptionList } from './OptionList';
 import { SelectField } from './SelectField';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { useStockState } from '../../../context/StockContext';
-import { listOptions, listRecentBrands } from '../../../domain/pickListOptions';
+import {
+  listOptions,
+  listRecentBrands,
+  removeDuplicateOptions,
+} from '../../../domain/pickListOptions';
 import { toggleValue } from '../../../domain/toggleValue';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { FieldAnchor } from '../form/FormScreen';
 
 const MAX_HALF_WIDTH_TEXT_LENGTH = 13;
@@ -15,6 +20,7 @@ const MAX_HALF_WIDTH_TEXT_LENGTH = 13;
 /** Brand, model and materials. They share one sheet, so choosing a brand leads on to its models. */
 export function PickListFields({ form }) {
   const { t } = useTranslation('itemForm');
+  const { formatMaterial } = useFormatters();
   const [openField, setOpenField] = useState(null);
   const { brand, model, materials } = form.values;
 
@@ -41,7 +47,7 @@ export function PickListFields({ form }) {
         })}
       </FieldPair>
       {renderField('materials', {
-        valueText: materials.join(t('common:listSeparator')),
+        valueText: materials.map(formatMaterial).join(t('common:listSeparator')),
         placeholder: t('select.optional'),
       })}
       {openField && <PickListSheet form={form} field={openField} onChangeField={setOpenField} />}
@@ -51,6 +57,7 @@ export function PickListFields({ form }) {
 
 function PickListSheet({ form, field, onChangeField }) {
   const { t } = useTranslation('itemForm');
+  const { formatMaterial } = useFormatters();
   const pickLists = useStockState((state) => state.pickLists);
   const items = useStockState((state) => state.items);
   const { category, brand, model, materials } = form.values;
@@ -91,7 +98,8 @@ function PickListSheet({ form, field, onChangeField }) {
       )}
       {field === 'materials' && (
         <OptionList
-          options={getOptions('material')}
+          options={removeDuplicateOptions(getOptions('material'), formatMaterial)}
+          getLabel={formatMaterial}
           selectedOptions={materials}
           optionRole="checkbox"
           onSelect={(material) => form.setValues({ materials: toggleValue(materials, material) })}
