@@ -82,7 +82,7 @@ test('a photo added in Edit and made the cover comes first in the shopper feed',
   await getButton(page, 'Done').click();
 
   await getOption(page, 'Photo 2 of 2').click();
-  await getButton(page, 'Make Cover').click();
+  await getButton(page, 'Make cover').click();
   await getButton(page, 'Save Changes').click();
 
   await expect

@@ -108,7 +108,7 @@ test('a sale, uploads and a suspension, for staff', async ({
 }) => {
   await signIn('sales@harbour.example');
   await openSetting(page, 'Team');
-  await getButton(page, 'Leave Team').waitFor();
+  await getButton(page, 'Leave team').waitFor();
   await captureScreen('team-staff');
   await getButton(page, 'Back').click();
   await openTab(page, 'Overview');

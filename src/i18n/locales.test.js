@@ -27,3 +27,36 @@ describe('translations', () => {
     expect(getPlaceholdersByKey(chineseMessages)).toEqual(getPlaceholdersByKey(englishMessages));
   });
 });
+
+describe('English capitals', () => {
+  const TITLE_CASE = /^[A-Z][a-z]+(?: (?:a |and |from )?[A-Z][a-z]+)+$/;
+
+  it('use title case only for screen names and the buttons that LOOK.md allows', () => {
+    const texts = englishMessages.map(([, text]) => text).filter((text) => TITLE_CASE.test(text));
+
+    expect([...new Set(texts)].sort()).toEqual([
+      'Add Item',
+      'Choose from Library',
+      'Discard and Start New',
+      'Edit Item',
+      'Go Back',
+      'Keep Editing',
+      'Open Settings',
+      'Open Sync',
+      'Opens Sync',
+      'Save Changes',
+      'Save Price',
+      'Save and List',
+      'Send Application',
+      'Send Code',
+      'Send Invitation',
+      'Send a New Code',
+      'Sign In',
+      'Sign Out',
+      'Sync Now',
+      'Take Off Shelf',
+      'Try Again',
+      'View Item',
+    ]);
+  });
+});

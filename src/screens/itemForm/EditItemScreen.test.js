@@ -124,7 +124,7 @@ describe('photos', () => {
   it.each([
     ['Move left', 3, ['a', 'c', 'b']],
     ['Move right', 1, ['b', 'a', 'c']],
-    ['Make Cover', 3, ['c', 'a', 'b']],
+    ['Make cover', 3, ['c', 'a', 'b']],
     ['Remove', 2, ['a', 'c']],
     ['Rotate', 2, ['a', NEW_PHOTO_ID, 'c']],
   ])('applies "%s" to photo %d', async (buttonName, position, photoIds) => {

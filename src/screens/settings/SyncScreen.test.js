@@ -161,11 +161,11 @@ describe('Needs attention', () => {
     expect(screen.getByText('Change price to $90,000')).toBeOnTheScreen();
   });
 
-  it('removes every refusal on Discard All', async () => {
+  it('removes every refusal on Discard all', async () => {
     const makeChanges = (syncEngine) => changePrice(syncEngine).then(() => takeOffItem(syncEngine));
     await openRefusals(makeChanges, { deleted: true });
 
-    await pressButton('Discard All');
+    await pressButton('Discard all');
 
     expect(screen.getByText('Up to date')).toBeOnTheScreen();
   });

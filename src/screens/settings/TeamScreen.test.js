@@ -84,7 +84,7 @@ describe('TeamScreen for an owner', () => {
   it('does not let the last owner leave', async () => {
     await openTeam();
 
-    expect(screen.queryByRole('button', { name: 'Leave Team' })).not.toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Leave team' })).not.toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: `Remove ${owner.email}` })).not.toBeOnTheScreen();
   });
 
@@ -108,10 +108,10 @@ describe('TeamScreen for staff', () => {
     expect(screen.queryByRole('button', { name: /Remove|Send Invitation/ })).not.toBeOnTheScreen();
   });
 
-  it('removes the member and signs out on Leave Team', async () => {
+  it('removes the member and signs out on Leave team', async () => {
     const { apiClient } = await openTeam({ member: staff });
 
-    await pressButton('Leave Team');
+    await pressButton('Leave team');
 
     expect(await screen.findByLabelText('Work e-mail')).toBeOnTheScreen();
     expect(await apiClient.listMembers()).toEqual([owner]);
