@@ -12,14 +12,17 @@ module.exports = defineConfig({
   reporter: 'list',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  timeout: 120_000,
+  timeout: 300_000,
   expect: { timeout: 20_000 },
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-SG',
     timezoneId: process.env.TZ,
     permissions: ['camera'],
-    actionTimeout: 20_000,
+    // A click is lost if its target moves between the press and the release.
+    contextOptions: { reducedMotion: 'reduce' },
+    // An action may wait for a photo, which a browser's image manipulator resamples in JavaScript.
+    actionTimeout: 90_000,
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
@@ -34,7 +37,6 @@ module.exports = defineConfig({
     {
       name: 'screenshots',
       testDir: 'dev/screenshots',
-      timeout: 300_000,
       use: { deviceScaleFactor: 2 },
     },
   ],

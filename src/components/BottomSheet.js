@@ -2,7 +2,12 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
@@ -17,7 +22,8 @@ const SLIDE_DISTANCE = 64;
 const SLIDE_DURATION_MS = 180;
 
 function useSlideInStyle() {
-  const offset = useSharedValue(SLIDE_DISTANCE);
+  const isMotionReduced = useReducedMotion();
+  const offset = useSharedValue(isMotionReduced ? 0 : SLIDE_DISTANCE);
   useEffect(() => {
     offset.set(withTiming(0, { duration: SLIDE_DURATION_MS }));
   }, [offset]);

@@ -9,6 +9,8 @@ import { useKeyboardHeight } from '../context/KeyboardContext';
 
 // Clears the tab bar and the buttons of a screen's footer.
 const BOTTOM_OFFSET = 72;
+// The default spring carries the action across the tab bar, and away from under a quick tap.
+const ANIMATION_CONFIG = { type: 'timing', duration: 0 };
 
 // The library's pan responder takes over any touch that moves by 2 points, as a thumb often does.
 // `cancelable={false}` keeps the touch, so a tap dismisses the toast in place of a swipe.
@@ -62,6 +64,7 @@ export function ToastHost() {
         type="info"
         position="bottom"
         bottomOffset={BOTTOM_OFFSET}
+        animationConfig={ANIMATION_CONFIG}
         avoidKeyboard={false}
         swipeable={false}
       />
