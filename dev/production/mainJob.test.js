@@ -67,8 +67,8 @@ describe('a socket on daphne', () => {
 
     await dealer.sendRequest('DELETE', `/members/${member.id}`);
 
-    await waitUntil('the socket is closed', () => messageTypes.includes('closed'));
-    expect(messageTypes).toEqual(['ready', 'closed']);
+    await waitUntil('the socket is closed', () => messageTypes.at(-1).startsWith('closed'));
+    expect(messageTypes.at(-1)).toBe('closed 4401');
   });
 });
 

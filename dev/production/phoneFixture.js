@@ -85,7 +85,7 @@ export async function recordLiveMessages(stack, dealer) {
   const messageTypes = [];
   const socket = createApiClient({ baseUrl: stack.apiUrl, token: dealer.token }).openLiveSocket({
     onMessage: ({ type }) => messageTypes.push(type),
-    onClose: () => messageTypes.push('closed'),
+    onClose: (closeCode) => messageTypes.push(`closed ${closeCode}`),
   });
   cleanups.push(socket.close);
   await waitUntil('the live socket is ready', () => messageTypes.includes('ready'));

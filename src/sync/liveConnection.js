@@ -2,6 +2,8 @@ import { getRetryDelayMs } from './backoff';
 
 const HEARTBEAT_INTERVAL_MS = 25_000;
 const REPLY_TIMEOUT_MS = 15_000;
+// The token is not valid, or the business is not active.
+const ACCESS_CLOSE_CODES = [4401, 4403];
 
 /**
  * Keeps the /live socket open while enabled, and calls `onChange` whenever there may be something
@@ -45,13 +47,13 @@ export function createLiveConnection({ apiClient, clock, random, onChange }) {
     if (type === 'ready' || type === 'changed') onChange();
   }
 
-  function handleClose() {
+  function handleClose(closeCode) {
     const wasReady = isReady;
     disconnect();
     failureCount += 1;
     setTimer(connect, getRetryDelayMs(failureCount, random));
-    // The server closes the socket of a revoked token. A sync finds out whether that is the cause.
-    if (wasReady) onChange();
+    // A sync finds out whether access has ended or the server has become unreachable.
+    if (wasReady || ACCESS_CLOSE_CODES.includes(closeCode)) onChange();
   }
 
   function setEnabled(shouldEnable) {

@@ -2,6 +2,8 @@ import { createLiveConnection } from './liveConnection';
 import { createFakeClock } from '../../dev/fakes/fakeClock';
 import { createApiClient } from '../api/apiClient';
 
+const ABNORMAL_CLOSE_CODE = 1006;
+
 function openConnection() {
   const sockets = [];
   global.WebSocket = jest.fn((url) => {
@@ -94,10 +96,10 @@ it('replaces a socket that is not ready within 15 s', async () => {
 
 it('waits longer before a second reconnection', async () => {
   const { sockets, clock } = openConnection();
-  sockets[0].onclose();
+  sockets[0].onclose({ code: ABNORMAL_CLOSE_CODE });
   await clock.advance(1000);
 
-  sockets[1].onclose();
+  sockets[1].onclose({ code: ABNORMAL_CLOSE_CODE });
   await clock.advance(1999);
 
   expect(sockets).toHaveLength(2);
@@ -105,7 +107,7 @@ it('waits longer before a second reconnection', async () => {
 
 it('reconnects at once on skipBackoff', () => {
   const { connection, sockets } = openConnection();
-  sockets[0].onclose();
+  sockets[0].onclose({ code: ABNORMAL_CLOSE_CODE });
 
   connection.skipBackoff();
 
@@ -115,9 +117,21 @@ it('reconnects at once on skipBackoff', () => {
 it('calls onChange when the server closes a ready socket', () => {
   const { socket, onChange } = openReadyConnection();
 
-  socket.onclose();
+  socket.onclose({ code: ABNORMAL_CLOSE_CODE });
 
   expect(onChange).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  [4401, 1],
+  [4403, 1],
+  [ABNORMAL_CLOSE_CODE, 0],
+])('on close code %i before the socket is ready calls onChange %i times', (code, callCount) => {
+  const { socket, onChange } = openConnection();
+
+  socket.onclose({ code });
+
+  expect(onChange).toHaveBeenCalledTimes(callCount);
 });
 
 it('closes the socket and leaves no timer when disabled', () => {
