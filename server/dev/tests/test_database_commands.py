@@ -1,4 +1,5 @@
 import secrets
+from contextlib import closing
 
 import psycopg
 import pytest
@@ -35,6 +36,15 @@ def test_drop_database_removes_the_database(database_name):
     call_command("create_database")
 
     call_command("drop_database")
+
+    assert database_name not in list_database_names()
+
+
+def test_drop_database_removes_a_database_with_an_open_connection(database_name):
+    call_command("create_database")
+
+    with closing(psycopg.connect(**connection.get_connection_params())):
+        call_command("drop_database")
 
     assert database_name not in list_database_names()
 
