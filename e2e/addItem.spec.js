@@ -98,6 +98,7 @@ test('a reference already in held stock gets a warning and still saves', async (
   dealer,
 }) => {
   await dealer.createItems([{ stockReference: 'SJK 1234 A' }]);
+  await page.getByRole('button', { name: /^1 item, 0–30 days/ }).waitFor();
   await startItem(page, 'Bag');
   await fillAttributes(page, 'Hermès', 'Kelly 28');
   await expandMore(page);

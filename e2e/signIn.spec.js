@@ -68,8 +68,9 @@ test.describe('application', () => {
     const email = createEmail();
     await signIn(email);
     await fillApplication(page, { name: 'Ubi Motors', registrationNo: randomUUID() });
+    const initialStatusResponse = page.waitForResponse(`${server.apiUrl}/business`);
     await getButton(page, 'Send Application').click();
-    await getText(page, 'Awaiting approval').waitFor();
+    await initialStatusResponse;
     const { business } = await signInDealer(server, email);
     await marketplace.updateBusiness(business.id, { status: 'active', marginPct: 15 });
 

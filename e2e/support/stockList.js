@@ -3,6 +3,8 @@ import { expect } from '@playwright/test';
 import { getButton } from './locators';
 
 const SWIPE_DISTANCE = 160;
+// With a few unevenly timed steps, Gesture Handler can estimate a velocity of the opposite sign.
+const SWIPE_STEP_COUNT = 20;
 
 export function getRows(page) {
   return page.getByTestId('stock-row');
@@ -34,7 +36,9 @@ export async function swipeRowLeft(page, row) {
   await row.hover();
   const { x, y, width, height } = await row.boundingBox();
   await page.mouse.down();
-  await page.mouse.move(x + width / 2 - SWIPE_DISTANCE, y + height / 2, { steps: 5 });
+  await page.mouse.move(x + width / 2 - SWIPE_DISTANCE, y + height / 2, {
+    steps: SWIPE_STEP_COUNT,
+  });
   await page.mouse.up();
 }
 
