@@ -77,10 +77,10 @@ export function ChangePriceSheet({ item: currentItem, onClose }) {
       <BottomSheet
         title={t('itemForm:edit.sold.title')}
         onClose={onClose}
-        footer={<Button label={t('itemForm:edit.leave')} onPress={onClose} />}
+        footer={<Button label={t('sync:notice.viewItem')} onPress={onClose} />}
       >
         <Notice
-          tone="dark"
+          tone="neutral"
           Icon={BadgeCheck}
           message={t('itemForm:edit.sold.message', { itemName })}
         />
