@@ -1,5 +1,6 @@
 import { createExtremeItem } from './extremeStock';
 import { NARROW_VIEWPORT, switchToChinese, test } from './fixtures';
+import { startItem } from '../../e2e/support/itemForm';
 import { getButton, getText, openTab } from '../../e2e/support/locators';
 import { createDealer } from '../harness/dealerAccounts';
 
@@ -48,9 +49,17 @@ test('Overview and Stock, empty', async ({ page, server, signIn, captureScreen }
   await openTab(page, 'Stock');
   await captureScreen('stock-empty');
 
+  await startItem(page, 'Bag');
+  await page.reload();
+  await openTab(page, 'Stock');
+  await captureScreen('stock-empty-draft');
+
   await server.marketplace.recordSale(await dealer.createListedItem());
   await getText(page, 'Everything has sold').last().waitFor();
   await captureScreen('stock-all-sold');
+
+  await getButton(page, 'Show sold items').click();
+  await captureScreen('stock-sold-within-a-day');
 });
 
 test('Overview and Stock, first download', async ({ page, dealer, signIn, captureScreen }) => {

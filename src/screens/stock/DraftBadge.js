@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
 
-const BADGE_SIZE = 24;
+const BADGE_SIZE = 18;
 
-/** Marks an unfinished item, on the top right corner of its parent. */
+/** Marks an unfinished item, in the top right corner of its parent. */
 export function DraftBadge() {
   return (
     <View testID="draft-badge" style={styles.badge}>
-      <Pencil size={12} strokeWidth={2.5} color={colors.text} />
+      <Pencil size={11} strokeWidth={2.5} color={colors.text} />
     </View>
   );
 }
@@ -17,14 +17,12 @@ export function DraftBadge() {
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    top: -spacing.sm,
-    right: -spacing.sm,
+    top: spacing.xs,
+    right: spacing.xs,
     width: BADGE_SIZE,
     height: BADGE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 2,
-    borderColor: colors.card,
     borderRadius: radii.pill,
     backgroundColor: colors.amber,
     pointerEvents: 'none',
