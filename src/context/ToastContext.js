@@ -39,7 +39,7 @@ function createToastQueue() {
     Toast.hide();
   }
 
-  return { showToast, queueToast, clearToasts };
+  return { showToast, queueToast, hideToast: Toast.hide, clearToasts };
 }
 
 const ToastContext = createContext(null);

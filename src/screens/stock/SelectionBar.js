@@ -1,7 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Tag from 'lucide-react-native/icons/tag';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { RepriceSheet } from './RepriceSheet';
 import { AppText } from '../../components/AppText';
 import { SingleTapPressable } from '../../components/DoubleTapGuard';
 import { colors, radii, shadows, spacing } from '../../constants/theme';
+import { useToast } from '../../context/ToastContext';
 import { planRelist, planTakeOff } from '../../domain/bulkActions';
 import { canEdit, canRelist, canTakeOff } from '../../domain/itemStatus';
 import { useShelfActions } from '../../hooks/useShelfActions';
@@ -37,7 +38,13 @@ function BarButton({ label, Icon, disabled, onPress }) {
 export function SelectionBar({ items, onFinish }) {
   const { t } = useTranslation();
   const { takeOffItems, relistItems } = useShelfActions();
+  const { hideToast } = useToast();
   const [isRepricing, setIsRepricing] = useState(false);
+
+  // The toast of the previous action would cover this bar, with its Undo over a button.
+  useEffect(() => {
+    hideToast();
+  }, [hideToast]);
 
   async function applyPlan({ itemIds, skippedItems }, changeItems) {
     const isSaved = await changeItems(itemIds);

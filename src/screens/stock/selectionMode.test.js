@@ -81,6 +81,16 @@ describe('selecting', () => {
     expect(getHeading('3 selected')).toBeVisible();
   });
 
+  it('hides the toast of the previous action', async () => {
+    await renderWithAllSelected();
+    await pressButton('Take Off Shelf');
+    const undoButton = await screen.findByRole('button', { name: 'Undo' });
+
+    await pressButton('Select');
+
+    expect(undoButton).not.toBeOnTheScreen();
+  });
+
   it('disables an action that fits no selected item', async () => {
     await renderStock({ items: ITEMS });
 
