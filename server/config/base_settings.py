@@ -24,6 +24,9 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
         # business's remaining views for each sync page instead of reading the page from the index.
         "options": "-c lock_timeout=5s -c random_page_cost=1.1",
         "pool": {"min_size": 1, "max_size": 10, "timeout": 10},
+        # Prepared statements: planning a short query costs PostgreSQL more than running it.
+        "server_side_binding": True,
+        "prepare_threshold": 5,
         **database.get("OPTIONS", {}),
     }
     return database
