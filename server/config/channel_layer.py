@@ -14,8 +14,8 @@ PUBLISH_TIMEOUT_SECONDS = 5
 class NonBlockingChannelLayer(RedisPubSubChannelLayer):  # type: ignore[misc]
     """Publishes group messages from a background event loop, so no request waits for Redis.
 
-    The loop also keeps its Redis connection. Under WSGI, async_to_sync runs every call on a new
-    event loop, for which channels_redis would open a new connection.
+    The loop also keeps its Redis connection. Under WSGI, async_to_sync(group_send) would start a
+    thread, an event loop and a Redis connection for every message.
     """
 
     def __init__(self, **config: Any) -> None:
@@ -24,7 +24,7 @@ class NonBlockingChannelLayer(RedisPubSubChannelLayer):  # type: ignore[misc]
         self.publisher_loop = asyncio.new_event_loop()
         Thread(target=self.publisher_loop.run_forever, daemon=True).start()
 
-    async def group_send(self, group: str, message: dict[str, Any]) -> None:
+    def send_to_group(self, group: str, message: dict[str, Any]) -> None:
         asyncio.run_coroutine_threadsafe(self.publish_message(group, message), self.publisher_loop)
 
     async def publish_message(self, group: str, message: dict[str, Any]) -> None:

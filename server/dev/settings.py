@@ -23,7 +23,7 @@ EMAIL_FILE_PATH = env.url("EMAIL_URL", default="").path
 DEFAULT_FROM_EMAIL = "Lotbook <no-reply@lotbook.example>"
 SUPPORT_EMAIL = "support@lotbook.example"
 
-CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+CHANNEL_LAYERS = {"default": {"BACKEND": "dev.channel_layer.InProcessChannelLayer"}}
 CELERY_BROKER_URL = "memory://localhost/"
 CELERY_TASK_ALWAYS_EAGER = True
 

@@ -4,7 +4,6 @@ from logging.handlers import QueueHandler
 from queue import Queue
 
 import pytest
-from asgiref.sync import async_to_sync
 from celery import Celery
 
 from config.channel_layer import NonBlockingChannelLayer
@@ -28,13 +27,13 @@ def test_enqueue_task_reports_failure(redis_url):
     assert enqueue_task(run_job) is False
 
 
-def test_group_send_logs_failure_in_the_background(redis_url, monkeypatch):
+def test_send_to_group_logs_failure_in_the_background(redis_url, monkeypatch):
     log_records = Queue()
     logger = logging.getLogger("config.channel_layer")
     monkeypatch.setattr(logger, "handlers", [QueueHandler(log_records)])
     monkeypatch.setattr("config.channel_layer.PUBLISH_TIMEOUT_SECONDS", 0.1)
     channel_layer = NonBlockingChannelLayer(hosts=[redis_url])
 
-    async_to_sync(channel_layer.group_send)("businesses", {"type": "business.changed"})
+    channel_layer.send_to_group("businesses", {"type": "business.changed"})
 
     assert log_records.get(timeout=30).message.startswith("Could not publish business.changed")
