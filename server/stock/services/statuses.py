@@ -15,12 +15,14 @@ from stock.services.actions import Action
 from stock.services.persistence import save_record, update_derived_fields
 
 TAKE_OFF_BATCH_SIZE = 500
+# The only columns of an item that a take-off changes.
+TAKE_OFF_FIELD_NAMES = ["status", "revision", "updated_at", "document"]
 
 
 def take_off_item(business: Business, record: ItemRecord, action: Action) -> None:
     ensure_editable(record.item)
     _append_take_off_event(record, action).save()
-    save_record(business, record, action.at)
+    save_record(business, record, action.at, update_fields=TAKE_OFF_FIELD_NAMES)
 
 
 def relist_item(
@@ -106,5 +108,5 @@ def _take_off_batch(business: Business, records: Collection[ItemRecord]) -> None
         [record.item for record in records],
         update_conflicts=True,
         unique_fields=["id"],
-        update_fields=["status", "revision", "updated_at", "document"],
+        update_fields=TAKE_OFF_FIELD_NAMES,
     )

@@ -185,3 +185,12 @@ def test_document_matches_the_rows_after_many_operations_in_one_push(business, m
     )
 
     assert results[-1]["item"] == json.loads(build_item_document(load_record(business.id, item_id)))
+
+
+@pytest.mark.parametrize("state", ["listed", "offShelf", "returned"])
+def test_document_matches_the_rows_after_a_take_off(member, member_client, state):
+    item = create_item(member, state)
+
+    [result] = push_operations(member_client, build_take_off(item.id))
+
+    assert result["item"] == json.loads(build_item_document(load_record(item.business_id, item.id)))
