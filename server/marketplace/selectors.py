@@ -1,12 +1,12 @@
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
 import orjson
-from django.db.models import Q, QuerySet
+from django.db.models import Q
 
-from stock.models import Item
 from stock.selectors import list_visible_items
 from stock.serializers.responses import PublicItemSerializer
 
@@ -14,6 +14,14 @@ LISTING_PAGE_SIZE = 50
 
 # An allowlist, so that a field added to an item stays private unless it is declared public.
 PUBLIC_FIELD_NAMES = tuple(PublicItemSerializer().fields)
+
+# Every feed request runs this query, so it is built once. Filter or slice it before reading:
+# iterating over the constant itself would cache its rows.
+LISTING_ROWS = (
+    list_visible_items()
+    .order_by("-listed_at", "-id")
+    .values_list("document", "business__name", "business__currency")
+)
 
 
 @dataclass(frozen=True)
@@ -31,16 +39,16 @@ class ListingPage:
 def get_listing_page(
     category: str | None, after: FeedPosition | None, blob_url_prefix: str
 ) -> ListingPage:
-    items = list_visible_items().order_by("-listed_at", "-id")
+    rows = LISTING_ROWS
     if category:
-        items = items.filter(category=category)
+        rows = rows.filter(category=category)
     if after:
         # The first condition bounds the index scan; the second breaks ties.
-        items = items.filter(
+        rows = rows.filter(
             Q(listed_at__lte=after.listed_at),
             Q(listed_at__lt=after.listed_at) | Q(id__lt=after.item_id),
         )
-    listings = _read_listings(items[: LISTING_PAGE_SIZE + 1], blob_url_prefix)
+    listings = _read_listings(rows[: LISTING_PAGE_SIZE + 1], blob_url_prefix)
     if len(listings) <= LISTING_PAGE_SIZE:
         return ListingPage(listings, None)
     last_listing = listings[LISTING_PAGE_SIZE - 1]
@@ -51,12 +59,13 @@ def get_listing_page(
 
 
 def get_listing(item_id: UUID, blob_url_prefix: str) -> dict[str, Any] | None:
-    listings = _read_listings(list_visible_items().filter(id=item_id), blob_url_prefix)
+    listings = _read_listings(LISTING_ROWS.filter(id=item_id), blob_url_prefix)
     return listings[0] if listings else None
 
 
-def _read_listings(items: QuerySet[Item], blob_url_prefix: str) -> list[dict[str, Any]]:
-    rows = items.values_list("document", "business__name", "business__currency")
+def _read_listings(
+    rows: Iterable[tuple[str, str, str]], blob_url_prefix: str
+) -> list[dict[str, Any]]:
     return [
         _build_listing(orjson.loads(document), business_name, currency, blob_url_prefix)
         for document, business_name, currency in rows

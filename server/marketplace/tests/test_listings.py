@@ -7,6 +7,7 @@ from stock.tests.factories import (
     CAR_DETAILS,
     apply_operation,
     build_relist,
+    build_take_off,
     build_update,
     create_item,
     create_items,
@@ -75,6 +76,15 @@ def test_item_that_is_not_for_sale_is_hidden(member, marketplace_client, state):
 
     assert list_feed_ids(marketplace_client) == []
     assert marketplace_client.get(f"{FEED_URL}/{item.id}").status_code == 404
+
+
+def test_take_off_hides_an_item_that_the_feed_has_served(member, marketplace_client):
+    item = create_item(member)
+    assert list_feed_ids(marketplace_client) == list_ids(item)
+
+    apply_operation(member, build_take_off(item.id))
+
+    assert list_feed_ids(marketplace_client) == []
 
 
 def test_item_of_an_inactive_business_is_hidden(member, marketplace_client):
