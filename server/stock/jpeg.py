@@ -2,6 +2,7 @@ from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
 
+import simplejpeg
 from PIL import Image, ImageOps
 from PIL.JpegImagePlugin import JpegImageFile
 
@@ -9,6 +10,9 @@ from stock.errors import InvalidPhotoError
 from stock.limits import PHOTO_SIZE_PX, THUMBNAIL_SIZE_PX
 
 JPEG_QUALITY = 85
+# libjpeg's warnings for an end marker inside a scan. Its other warnings, such as those about
+# padding or a malformed colour profile, also occur in complete photos.
+TRUNCATION_WARNINGS = ("premature end of data segment", "found marker 0xd9 instead of RST")
 
 
 @dataclass(frozen=True)
@@ -48,7 +52,19 @@ def _decode_jpeg(content: bytes) -> Image.Image:
         image.load()
     except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
         raise InvalidPhotoError from error
+    if _has_premature_end_marker(content):
+        raise InvalidPhotoError
     return image
+
+
+def _has_premature_end_marker(content: bytes) -> bool:
+    """Pillow discards libjpeg's warnings, and fills the missing part of a scan with grey."""
+    try:
+        # The smallest output is the cheapest way to read every scan.
+        simplejpeg.decode_jpeg(content, colorspace="GRAY", min_width=1, min_height=1, strict=True)
+    except ValueError as error:
+        return any(warning in str(error) for warning in TRUNCATION_WARNINGS)
+    return False
 
 
 def _encode_jpeg(image: Image.Image, icc_profile: bytes | None) -> bytes:

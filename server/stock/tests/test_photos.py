@@ -12,6 +12,8 @@ from stock.tests.helpers import pull_page, upload_photo
 
 SECRET = b"1.3521N 103.8198E"
 BLOB_SUFFIXES = ["", "/thumbnail"]
+END_MARKER = b"\xff\xd9"
+RESTART_MARKER = b"\xff\xd0"
 
 
 def build_exif(**tags):
@@ -96,6 +98,18 @@ def test_upload_of_another_business_photo_gets_404(member_client):
         pytest.param(build_jpeg()[:100], id="truncated header"),
         pytest.param(build_jpeg()[:-1000], id="truncated scan"),
         pytest.param(build_jpeg(progressive=True)[:-1000], id="truncated progressive scan"),
+        pytest.param(build_jpeg()[:-1000] + END_MARKER, id="end marker inside the scan"),
+        pytest.param(
+            build_jpeg(progressive=True)[:-1000] + END_MARKER,
+            id="end marker inside a progressive scan",
+        ),
+        pytest.param(
+            build_jpeg(mode="CMYK")[:-1000] + END_MARKER, id="end marker inside a CMYK scan"
+        ),
+        pytest.param(
+            build_jpeg(restart_marker_rows=1).partition(RESTART_MARKER)[0] + END_MARKER,
+            id="end marker instead of a restart marker",
+        ),
         pytest.param(build_decompression_bomb(), id="decompression bomb"),
     ],
 )
@@ -104,6 +118,22 @@ def test_invalid_photo_gets_400_and_stores_nothing(member_client, photo_id, medi
 
     assert get_error(response) == (400, "invalid_photo")
     assert list_stored_files(media_root) == []
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        pytest.param(build_jpeg().replace(END_MARKER, bytes(32) + END_MARKER), id="padded scan"),
+        pytest.param(build_jpeg().replace(b"JFIF\0\x01", b"JFIF\0\x02"), id="unknown JFIF version"),
+        pytest.param(
+            build_jpeg(icc_profile=b"profile").replace(b"ICC_PROFILE\0\x01", b"ICC_PROFILE\0\x02"),
+            id="malformed colour profile",
+        ),
+        pytest.param(build_jpeg(mode="CMYK", subsampling="4:2:0"), id="unusual subsampling"),
+    ],
+)
+def test_complete_jpeg_with_a_decoder_warning_is_accepted(member_client, photo_id, content):
+    assert upload_photo(member_client, photo_id, content).status_code == 200
 
 
 @pytest.mark.parametrize(
