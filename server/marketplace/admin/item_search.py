@@ -1,19 +1,19 @@
-"""Item search that ignores case, accents, spacing and word order, with no database extension."""
+"""Item search that ignores case, accents, spacing and word order."""
 
-import re
-import unicodedata
-from string import ascii_lowercase
+from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import Q, QuerySet, Value
+from django.db.models.functions import StrIndex
+from django.db.models.lookups import GreaterThan
 
 from accounts.models import Business
 from accounts.normalization import normalize_identifier
 from stock.limits import MAX_SHORT_TEXT_LENGTH
 from stock.models import Item, Sale
+from stock.search_text import fold_text
 from stock.serializers.fields import parse_uuid
 
-ACCENTED_LATIN_LETTERS = [chr(code_point) for code_point in range(0xC0, 0x180)]
-OPTIONAL_SEPARATOR = "[ -]?"
+TRIGRAM_LENGTH = 3
 
 
 def search_items(items: QuerySet[Item], query: str) -> QuerySet[Item]:
@@ -25,28 +25,23 @@ def search_items(items: QuerySet[Item], query: str) -> QuerySet[Item]:
         return items.filter(id=item_id)
     if sales := Sale.objects.filter(order_id__iexact=query):
         return items.filter(id__in=[sale.item_id for sale in sales])
-    for word in _fold_text(query)[:MAX_SHORT_TEXT_LENGTH].split():
-        pattern = _build_pattern(word)
-        items = items.filter(
-            Q(brand__iregex=pattern)
-            | Q(model__iregex=pattern)
-            | Q(stock_reference__iregex=pattern)
-            | Q(business__in=Business.objects.filter(name__iregex=pattern))
-        )
+    for word in query[:MAX_SHORT_TEXT_LENGTH].split():
+        # The ids are read first: a subquery inside an OR would make PostgreSQL scan every item.
+        business_ids = _list_matching_business_ids(word)
+        items = items.filter(_build_text_condition(word) | Q(business_id__in=business_ids))
     return items
 
 
-def _fold_text(text: str) -> str:
-    decomposed_text = unicodedata.normalize("NFKD", text).lower()
-    return unicodedata.normalize("NFC", re.sub("(?<=[a-z])[\u0300-\u036f]+", "", decomposed_text))
+def _list_matching_business_ids(word: str) -> list[UUID]:
+    businesses = Business.objects.alias(folded_name=fold_text("name")).filter(
+        folded_name__contains=fold_text(Value(word))
+    )
+    return list(businesses.values_list("id", flat=True))
 
 
-def _build_pattern(word: str) -> str:
-    return OPTIONAL_SEPARATOR.join(map(_build_character_pattern, word.replace("-", "")))
-
-
-def _build_character_pattern(character: str) -> str:
-    if character not in ascii_lowercase:
-        return re.escape(character)
-    variants = [letter for letter in ACCENTED_LATIN_LETTERS if _fold_text(letter) == character]
-    return f"[{character}{''.join(variants)}]"
+def _build_text_condition(word: str) -> Q:
+    folded_word = fold_text(Value(word))
+    if len(word) < TRIGRAM_LENGTH:
+        # For LIKE without a trigram, PostgreSQL reads the whole index as well as the whole table.
+        return Q(GreaterThan(StrIndex("search_text", folded_word), 0))
+    return Q(search_text__contains=folded_word)

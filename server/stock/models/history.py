@@ -1,5 +1,6 @@
 from django.db import models
 from django.db.models import F, Q
+from django.db.models.functions import Upper
 
 from accounts.models import Business
 from stock import limits
@@ -78,6 +79,7 @@ class Sale(models.Model):
 
     class Meta:
         ordering = ["id"]
+        indexes = [models.Index(Upper("order_id"), name="sale_order_search")]
         constraints = [
             models.UniqueConstraint(name="sale_order_unique", fields=["item", "order_id"]),
             models.UniqueConstraint(

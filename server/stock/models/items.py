@@ -1,10 +1,13 @@
 from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models import F, Func, Q, Value
+from django.db.models.functions import Concat
 
 from accounts.models import Business
 from stock import limits
 from stock.models.choices import BoxContent, Category, Condition, ItemStatus
+from stock.search_text import fold_text
 
 MONTH_PATTERN = r"^[1-9][0-9]{3}-(0[1-9]|1[0-2])$"
 
@@ -42,6 +45,13 @@ class Item(models.Model):
     is_cover_uploaded = models.BooleanField(default=False, editable=False)
     document = models.TextField(editable=False)
 
+    # For the back office's search. The line breaks keep a word from matching across two fields.
+    search_text = models.GeneratedField(
+        expression=fold_text(Concat("brand", Value("\n"), "model", Value("\n"), "stock_reference")),
+        output_field=models.TextField(),
+        db_persist=True,
+    )
+
     class Meta:
         indexes = [
             models.Index(name="item_feed", fields=["-listed_at", "-id"], condition=IS_PUBLISHED),
@@ -51,6 +61,7 @@ class Item(models.Model):
                 condition=IS_PUBLISHED,
             ),
             models.Index(name="item_newest_first", fields=["-created_at", "-id"]),
+            GinIndex(name="item_search", fields=["search_text"], opclasses=["gin_trgm_ops"]),
         ]
         constraints = [
             models.UniqueConstraint(name="item_revision_unique", fields=["business", "revision"]),

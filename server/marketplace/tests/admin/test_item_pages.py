@@ -1,10 +1,13 @@
 import pytest
+from django.db import connection
 from pytest_django.asserts import assertContains, assertNotContains
 
 from accounts.tests.factories import MemberFactory
 from marketplace.admin.formatting import get_admin_url
+from marketplace.admin.item_search import search_items
 from marketplace.admin.items import CappedPaginator
 from marketplace.tests.admin.helpers import get_action_url, list_rows
+from stock.models import Item
 from stock.tests.factories import apply_operation, build_update, create_item, create_items
 
 LIST_URL = "/admin/stock/item/"
@@ -42,6 +45,9 @@ def test_list_shows_prices_in_major_units(admin_client, car):
         "sjk1234a",
         "SJK-1234",
         "katong kelly",
+        "KÁTONG-exchange",
+        "kelly 28",
+        "MÈ",
         "ORDER-1",
         "ｏｒｄｅｒ－１",
     ],
@@ -54,7 +60,30 @@ def test_search_finds_an_item_by_id(admin_client, car, sold_bag):
     assert list_rows(admin_client, LIST_URL, q=f" {car.id} ") == [car]
 
 
-@pytest.mark.parametrize("query", [".*", "(", "\\", "[a-z]", "x" * 2000])
+@pytest.mark.parametrize("query", ["kelly mazda", "kelly 29"])
+def test_search_requires_every_word(admin_client, car, sold_bag, query):
+    assert list_rows(admin_client, LIST_URL, q=query) == []
+
+
+def test_search_word_does_not_span_two_fields(admin_client, sold_bag):
+    assert list_rows(admin_client, LIST_URL, q="meskel") == []
+
+
+def test_search_finds_an_edited_item(admin_client, member, car):
+    apply_operation(member, build_update(car.id, stockReference=("", "SLA 88 Z")))
+
+    assert list_rows(admin_client, LIST_URL, q="sla88z") == [car]
+
+
+@pytest.mark.parametrize("query", ["kelly", "katong"])
+def test_search_can_use_the_trigram_index(sold_bag, query):
+    with connection.cursor() as cursor:
+        cursor.execute("SET LOCAL enable_seqscan = off")
+
+    assert "item_search" in search_items(Item.objects.all(), query).explain()
+
+
+@pytest.mark.parametrize("query", [".*", "(", "\\", "[a-z]", "%", "%%%", "___", "x" * 2000])
 def test_search_treats_the_query_as_text(admin_client, car, query):
     assert list_rows(admin_client, LIST_URL, q=query) == []
 
@@ -62,6 +91,12 @@ def test_search_treats_the_query_as_text(admin_client, car, query):
 @pytest.mark.parametrize("query", [{"status__exact": "sold"}, {"category__exact": "bag"}])
 def test_filter_narrows_the_list(admin_client, car, sold_bag, query):
     assert list_rows(admin_client, LIST_URL, **query) == [sold_bag]
+
+
+def test_search_form_keeps_the_current_filter(admin_client):
+    response = admin_client.get(LIST_URL, {"status__exact": "sold"})
+
+    assertContains(response, '<input type="hidden" name="status__exact" value="sold">', html=True)
 
 
 def test_list_can_be_limited_to_one_business(admin_client, car, sold_bag):
