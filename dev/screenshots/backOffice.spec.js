@@ -1,8 +1,5 @@
-import path from 'node:path';
-
 import { expect, test as base } from './fixtures';
 import { confirmAction, followLinks, provideBackOffice } from '../../e2e/support/backOfficeSteps';
-import { BUILD_DIRECTORY } from '../harness/paths';
 
 const LINKS_BY_PAGE_NAME = {
   overview: ['Overview'],
@@ -15,20 +12,31 @@ const LINKS_BY_PAGE_NAME = {
   item: ['BMW 320i'],
   'pick-list': ['Pick lists', 'Bag brands'],
   'activity-log': ['Activity log'],
+  'add-operator': ['Operators', 'Add user'],
 };
 
-const test = base.extend({ backOffice: provideBackOffice });
+const test = base.extend({ page: provideBackOffice });
 
-test('back office', async ({ backOffice }) => {
-  await followLinks(backOffice, 'Items', 'BMW 320i');
-  await confirmAction(backOffice, 'Record sale', { 'Order number': 'MP-204817' });
+test('back office', async ({ page, captureScreen }) => {
+  await followLinks(page, 'Items', 'BMW 320i');
+  await confirmAction(page, 'Record sale', { 'Order number': 'MP-204817' });
 
   for (const [pageName, linkNames] of Object.entries(LINKS_BY_PAGE_NAME)) {
-    await followLinks(backOffice, ...linkNames);
-    await expect(backOffice.getByRole('heading', { name: linkNames.at(-1) })).toBeVisible();
-    await backOffice.waitForLoadState('networkidle');
-    await backOffice.screenshot({
-      path: path.join(BUILD_DIRECTORY, 'screenshots', `back-office-${pageName}.png`),
-    });
+    await followLinks(page, ...linkNames);
+    await expect(page.getByRole('heading', { name: linkNames.at(-1) })).toBeVisible();
+    await page.waitForLoadState('networkidle');
+    await captureScreen(`back-office-${pageName}`);
   }
+});
+
+test('operator and group permissions', async ({ page, captureScreen }) => {
+  await followLinks(page, 'Operators');
+  await captureScreen('back-office-operators');
+
+  await followLinks(page, /^operator-/);
+  await page.getByRole('checkbox', { name: 'Operations' }).check();
+  await captureScreen('back-office-operator');
+
+  await followLinks(page, 'Groups', 'Operations');
+  await captureScreen('back-office-group');
 });

@@ -1,15 +1,29 @@
 from typing import Any
 
+from django import forms
 from django.contrib import admin
-from django.contrib.auth.admin import UserAdmin
+from django.contrib.auth.admin import GroupAdmin, UserAdmin
 from django.contrib.auth.models import Group, User
+from django.db import models
 from django.http import HttpRequest
 
-admin.site.unregister(User)
+admin.site.unregister([Group, User])
+
+
+class CheckboxAdmin(admin.ModelAdmin[Any]):
+    """Uses checkboxes instead of Django's two-box picker, whose filter has invalid ARIA."""
+
+    filter_horizontal = ()
+    formfield_overrides = {models.ManyToManyField: {"widget": forms.CheckboxSelectMultiple}}
+
+
+@admin.register(Group)
+class OperatorGroupAdmin(CheckboxAdmin, GroupAdmin):
+    pass
 
 
 @admin.register(User)
-class OperatorAdmin(UserAdmin[User]):
+class OperatorAdmin(CheckboxAdmin, UserAdmin[User]):
     list_display = [
         "username",
         "first_name",
@@ -19,6 +33,7 @@ class OperatorAdmin(UserAdmin[User]):
         "last_login",
     ]
     list_filter = ["is_active", "groups"]
+    readonly_fields = ["last_login", "date_joined"]
     add_fieldsets = [
         (None, {"fields": ["username", "password1", "password2", "is_staff", "groups"]})
     ]

@@ -15,6 +15,7 @@ SECTION_LABELS = {
     "PickList": "Pick lists",
     "LogEntry": "Activity log",
     "User": "Operators",
+    "Group": "Groups",
     "AccessAttempt": "Failed sign-ins",
 }
 

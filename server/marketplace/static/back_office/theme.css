@@ -152,6 +152,21 @@ select:not([multiple]) {
   height: 40px;
 }
 
+/* Checkbox lists of groups and permissions. */
+.related-widget-wrapper > div {
+  max-height: 360px;
+  overflow-y: auto;
+}
+
+.aligned .related-widget-wrapper label {
+  width: auto;
+}
+
+/* Django's pop-up cannot add its new record to a checkbox list. */
+.related-widget-wrapper > div ~ .add-related {
+  display: none;
+}
+
 #changelist {
   background: none;
 }
@@ -161,6 +176,13 @@ select:not([multiple]) {
   margin: 0;
   border: 0;
   background: none;
+}
+
+#changelist-search label {
+  display: block;
+  margin-bottom: 6px;
+  color: var(--body-quiet-color);
+  font-size: 13px;
 }
 
 #toolbar #searchbar {
