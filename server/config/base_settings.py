@@ -25,6 +25,8 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
         "options": "-c lock_timeout=5s -c random_page_cost=1.1",
         "pool": {"min_size": 1, "max_size": 10, "timeout": 10},
         # Prepared statements: planning a short query costs PostgreSQL more than running it.
+        # A query is then limited to 65,535 parameters, and with distinct() or an aggregate it must
+        # annotate() an expression that has parameters before ordering or grouping by it.
         "server_side_binding": True,
         "prepare_threshold": 5,
         **database.get("OPTIONS", {}),

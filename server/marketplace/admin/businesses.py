@@ -2,7 +2,7 @@ from typing import Any
 from uuid import UUID
 
 from django.contrib import admin
-from django.db.models import Case, QuerySet, When
+from django.db.models import QuerySet
 from django.http import HttpRequest
 from django.urls import reverse
 from django.utils.html import format_html
@@ -12,8 +12,6 @@ from accounts.models import Business, BusinessStatus
 from marketplace.admin import business_actions, formatting
 from marketplace.admin.base import ActionAdmin
 from marketplace.admin.selectors import list_businesses, list_duplicates
-
-WAITING_SINCE = Case(When(status=BusinessStatus.PENDING, then="applied_at"))
 
 
 @admin.register(Business)
@@ -29,7 +27,6 @@ class BusinessAdmin(ActionAdmin[Business]):
         "format_applied_at",
     ]
     list_filter = ["status"]
-    ordering = [WAITING_SINCE.asc(nulls_last=True), "name"]
     search_fields = ["name", "registration_no", "members__email", "=id"]
     search_help_text = "Search by name, registration number or a member’s e-mail address."
 
@@ -57,6 +54,10 @@ class BusinessAdmin(ActionAdmin[Business]):
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Business]:
         return list_businesses()
+
+    def get_ordering(self, request: HttpRequest) -> tuple[str, ...]:
+        # Applications come first, because PostgreSQL sorts nulls last.
+        return ("waiting_since", "name")
 
     def get_business_id(self, instance: Business) -> UUID:
         return instance.id

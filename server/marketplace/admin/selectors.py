@@ -1,6 +1,6 @@
 from typing import Any
 
-from django.db.models import Exists, F, OuterRef, QuerySet
+from django.db.models import Case, Exists, F, OuterRef, QuerySet, When
 
 from accounts.models import Business, BusinessStatus
 from stock.models import Item, Sale
@@ -9,9 +9,14 @@ from stock.selectors import list_visible_items
 
 
 def list_businesses() -> QuerySet[Any]:
-    """Annotates `has_duplicate`: another business has the same registration number."""
+    """Annotates `has_duplicate` (another business has the same registration number) and
+    `waiting_since` (null unless the business is pending).
+    """
     duplicates = Business.objects.filter(registration_key=OuterRef("registration_key"))
-    return Business.objects.annotate(has_duplicate=Exists(duplicates.exclude(id=OuterRef("id"))))
+    return Business.objects.annotate(
+        has_duplicate=Exists(duplicates.exclude(id=OuterRef("id"))),
+        waiting_since=Case(When(status=BusinessStatus.PENDING, then="applied_at")),
+    )
 
 
 def list_duplicates(business: Business) -> QuerySet[Business]:
