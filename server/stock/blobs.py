@@ -11,6 +11,7 @@ from stock.jpeg import EncodedPhoto
 
 BLOB_DIRECTORY = "photos"
 BLOB_KEY_LENGTH = 32
+BLOB_KEY_BATCH_SIZE = 1000
 
 
 def get_blob_path(blob_key: str, *, is_thumbnail: bool = False) -> str:
@@ -38,13 +39,15 @@ def delete_blob(blob_key: str) -> None:
 
 
 def iterate_blob_key_batches() -> Iterator[set[str]]:
-    """Yield the key of every stored blob, one directory at a time."""
+    """Yield the key of every stored blob, at most BLOB_KEY_BATCH_SIZE at a time."""
     if not default_storage.exists(BLOB_DIRECTORY):
         return
     directory_names, _ = default_storage.listdir(BLOB_DIRECTORY)
     for directory_name in directory_names:
         _, file_names = default_storage.listdir(f"{BLOB_DIRECTORY}/{directory_name}")
-        yield {file_name[:BLOB_KEY_LENGTH] for file_name in file_names}
+        blob_keys = list({file_name[:BLOB_KEY_LENGTH] for file_name in file_names})
+        for offset in range(0, len(blob_keys), BLOB_KEY_BATCH_SIZE):
+            yield set(blob_keys[offset : offset + BLOB_KEY_BATCH_SIZE])
 
 
 def _save_file(path: str, content: bytes) -> None:

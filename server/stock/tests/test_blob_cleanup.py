@@ -2,11 +2,13 @@ from datetime import timedelta
 
 import pytest
 
-from stock.blobs import save_blob
+from stock.blobs import get_blob_path, save_blob
 from stock.jpeg import EncodedPhoto
 from stock.models import UnreferencedBlob
 from stock.tasks import delete_unreferenced_blobs
 from stock.tests.factories import apply_operation, build_update, create_item, generate_id
+
+MAX_QUERY_PARAMETER_COUNT = 65_535
 
 
 @pytest.fixture
@@ -63,3 +65,17 @@ def test_cleanup_before_the_first_upload_marks_nothing(db, run_cleanup):
     run_cleanup(days=0)
 
     assert not UnreferencedBlob.objects.exists()
+
+
+def test_directory_with_more_blobs_than_a_query_has_parameters_is_marked(
+    db, media_root, run_cleanup
+):
+    blob_count = MAX_QUERY_PARAMETER_COUNT + 1
+    paths = [media_root / get_blob_path(f"{index:032x}") for index in range(blob_count)]
+    paths[0].parent.mkdir(parents=True)
+    for path in paths:
+        path.touch()
+
+    run_cleanup(days=0)
+
+    assert UnreferencedBlob.objects.count() == blob_count
