@@ -1,7 +1,5 @@
 """Item search that ignores case, accents, spacing and word order."""
 
-from uuid import UUID
-
 from django.db.models import Q, QuerySet, Value
 from django.db.models.functions import StrIndex
 from django.db.models.lookups import GreaterThan
@@ -25,23 +23,21 @@ def search_items(items: QuerySet[Item], query: str) -> QuerySet[Item]:
         return items.filter(id=item_id)
     if sales := Sale.objects.filter(order_id__iexact=query):
         return items.filter(id__in=[sale.item_id for sale in sales])
-    for word in query[:MAX_SHORT_TEXT_LENGTH].split():
-        # The ids are read first: a subquery inside an OR would make PostgreSQL scan every item.
-        business_ids = _list_matching_business_ids(word)
-        items = items.filter(_build_text_condition(word) | Q(business_id__in=business_ids))
+    for word in sorted(set(query[:MAX_SHORT_TEXT_LENGTH].split())):
+        items = items.filter(_build_word_condition(word))
     return items
 
 
-def _list_matching_business_ids(word: str) -> list[UUID]:
-    businesses = Business.objects.alias(folded_name=fold_text("name")).filter(
-        folded_name__contains=fold_text(Value(word))
-    )
-    return list(businesses.values_list("id", flat=True))
-
-
-def _build_text_condition(word: str) -> Q:
+def _build_word_condition(word: str) -> Q:
     folded_word = fold_text(Value(word))
+    business_ids = (
+        Business.objects.alias(folded_name=fold_text("name"))
+        .filter(folded_name__contains=folded_word)
+        .values_list("id", flat=True)
+    )
     if len(word) < TRIGRAM_LENGTH:
         # For LIKE without a trigram, PostgreSQL reads the whole index as well as the whole table.
-        return Q(GreaterThan(StrIndex("search_text", folded_word), 0))
-    return Q(search_text__contains=folded_word)
+        has_word = GreaterThan(StrIndex("search_text", folded_word), 0)
+        return Q(has_word) | Q(business_id__in=business_ids)
+    # The ids are read first: a subquery inside an OR would make PostgreSQL scan every item.
+    return Q(search_text__contains=folded_word) | Q(business_id__in=list(business_ids))
