@@ -72,6 +72,16 @@ describe('starter materials in Chinese', () => {
     expect(screen.getByRole('checkbox', { name: '帆布' })).toBeOnTheScreen();
   });
 
+  it('are not listed beside a typed material of the same name', async () => {
+    await renderChineseStock();
+    await pressButton(/Birkin 30/);
+    await pressButton(zh.item.actions.edit);
+
+    await pressButton(/^材质/);
+
+    expect(screen.getByRole('checkbox', { name: '帆布' })).toBeChecked();
+  });
+
   it('are stored in English when picked', async () => {
     const { getServerItem } = await renderMaterialSearch('');
     await pressOption('帆布');

@@ -38,7 +38,10 @@ export function OptionList({
   const { t } = useTranslation('itemForm');
   const [query, setQuery] = useState('');
   const typedOptions = selectedOptions.filter((option) => option && !options.includes(option));
-  const allOptions = removeDuplicateOptions([...recentOptions, ...typedOptions, ...options]);
+  const allOptions = removeDuplicateOptions(
+    [...recentOptions, ...typedOptions, ...options],
+    getLabel,
+  );
   const matches = filterOptions(allOptions, query, getLabel);
   const typedValue = resolveTypedOption(allOptions, query, getLabel);
   const isListed = allOptions.includes(typedValue);
