@@ -6,7 +6,6 @@ from django.db import transaction
 from accounts.models import Business
 from accounts.revisions import lock_business
 from accounts.services.businesses import apply_business_decision
-from stock.models import ItemStatus
 from stock.services.statuses import take_off_all_items
 
 
@@ -20,7 +19,8 @@ def update_business(
     shelf and stay off after a reactivation.
     """
     business = lock_business(business_id)
+    was_active = business.is_active
     apply_business_decision(business, status=status, margin_pct=margin_pct)
-    if not business.is_active:
-        take_off_all_items(business, [ItemStatus.LISTED])
+    if was_active and not business.is_active:
+        take_off_all_items(business)
     return business

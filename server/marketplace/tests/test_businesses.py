@@ -3,8 +3,14 @@ import pytest
 from accounts.tests.factories import BusinessFactory, MemberFactory
 from accounts.tests.helpers import get_error
 from stock.selectors import list_visible_items
-from stock.tests.factories import build_create, create_item, create_items
-from stock.tests.helpers import get_document, pull_page, send_push
+from stock.tests.factories import build_create, build_relist, create_item, create_items
+from stock.tests.helpers import (
+    get_document,
+    get_last_event_id,
+    pull_page,
+    push_operation,
+    send_push,
+)
 
 
 def patch_business(client, business, **body):
@@ -85,6 +91,28 @@ def test_items_stay_off_shelf_after_a_reactivation(marketplace_client, member, s
     patch_business(marketplace_client, member.business, status="active")
 
     assert list(list_visible_items()) == [other_item]
+
+
+@pytest.mark.parametrize("item_status", ["offShelf", "returned"])
+def test_relist_queued_before_a_suspension_is_stale(
+    marketplace_client, member, member_client, item_status
+):
+    item = create_item(member, item_status)
+    relist = build_relist(item.id, get_last_event_id(item))
+    patch_business(marketplace_client, member.business, status="suspended")
+    patch_business(marketplace_client, member.business, status="active")
+
+    assert push_operation(member_client, relist)["conflict"] == "stale"
+
+
+def test_repeated_suspension_changes_no_item(marketplace_client, member):
+    item = create_item(member)
+    patch_business(marketplace_client, member.business, status="suspended")
+    document = get_document(item)
+
+    patch_business(marketplace_client, member.business, status="suspended")
+
+    assert get_document(item) == document
 
 
 def test_take_offs_of_a_suspension_reach_the_phone(

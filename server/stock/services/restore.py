@@ -9,12 +9,8 @@ from accounts.models import APPROVED_STATUSES, Business, DeviceToken
 from accounts.revisions import lock_business
 from accounts.selectors import list_owner_emails
 from accounts.tokens import revoke_tokens
-from stock.models import ItemStatus, Restore
+from stock.models import Restore
 from stock.services.statuses import take_off_all_items
-
-# An item that is not listed gets an event too, which makes a relist that a phone still has
-# queued stale: the backup may have lost that relist and the sale after it.
-UNSOLD_STATUSES = (ItemStatus.LISTED, ItemStatus.OFF_SHELF, ItemStatus.RETURNED)
 
 
 def finish_restore() -> int:
@@ -35,4 +31,4 @@ def _take_off_stock(business_id: UUID) -> int:
         subject="Please check and relist your stock",
         body=render_to_string("stock/restore_mail.txt", context),
     )
-    return take_off_all_items(business, UNSOLD_STATUSES)
+    return take_off_all_items(business)

@@ -51,9 +51,12 @@ def delete_item(business: Business, record: ItemRecord, action: Action) -> None:
     save_record(business, record, action.at)
 
 
-def take_off_all_items(business: Business, statuses: Collection[ItemStatus]) -> int:
-    """Take off, as the marketplace, every item in one of `statuses`. Returns the item count."""
-    items = Item.objects.filter(business=business, status__in=statuses, deleted=False)
+def take_off_all_items(business: Business) -> int:
+    """Take off every unsold item, as the marketplace. Returns the item count.
+
+    An item that is not listed gets an event too, which makes any queued relist of it stale.
+    """
+    items = Item.objects.filter(business=business, deleted=False).exclude(status=ItemStatus.SOLD)
     item_ids = list(items.values_list("id", flat=True))
     for offset in range(0, len(item_ids), TAKE_OFF_BATCH_SIZE):
         batch_ids = item_ids[offset : offset + TAKE_OFF_BATCH_SIZE]
