@@ -12,7 +12,7 @@ module.exports = defineConfig({
   reporter: 'list',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  timeout: 300_000,
+  timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
     viewport: { width: 390, height: 844 },
@@ -21,8 +21,8 @@ module.exports = defineConfig({
     permissions: ['camera'],
     // A click is lost if its target moves between the press and the release.
     contextOptions: { reducedMotion: 'reduce' },
-    // An action may wait for a photo, which a browser's image manipulator resamples in JavaScript.
-    actionTimeout: 90_000,
+    // Shorter than the app's 60 s poll, which would otherwise hide a missed live message.
+    actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
@@ -37,6 +37,7 @@ module.exports = defineConfig({
     {
       name: 'screenshots',
       testDir: 'dev/screenshots',
+      timeout: 300_000,
       use: { deviceScaleFactor: 2 },
     },
   ],

@@ -70,6 +70,7 @@ test.describe('application', () => {
     await fillApplication(page, { name: 'Ubi Motors', registrationNo: randomUUID() });
     const initialStatusResponse = page.waitForResponse(`${server.apiUrl}/business`);
     await getButton(page, 'Send Application').click();
+    await getText(page, 'Awaiting approval').waitFor();
     await initialStatusResponse;
     const { business } = await signInDealer(server, email);
     await marketplace.updateBusiness(business.id, { status: 'active', marginPct: 15 });

@@ -68,7 +68,8 @@ describe('a socket on daphne', () => {
     await dealer.sendRequest('DELETE', `/members/${member.id}`);
 
     await waitUntil('the socket is closed', () => messageTypes.at(-1).startsWith('closed'));
-    expect(messageTypes.at(-1)).toBe('closed 4401');
+    // The activation's "changed" is published in the background, so it can follow "ready".
+    expect(messageTypes.filter((type) => type !== 'changed')).toEqual(['ready', 'closed 4401']);
   });
 });
 

@@ -1,5 +1,8 @@
 import { getButton, openItem } from './locators';
 
+// In a browser, the image manipulator resamples in JavaScript.
+export const PHOTO_PROCESSING_TIMEOUT_MS = 90_000;
+
 export function openAddItem(page) {
   return getButton(page, 'Add Item').first().click();
 }
@@ -80,7 +83,7 @@ export async function priceAndSave(page, price = '24,500') {
 
 /** Goes from the camera, once it has a photo, to the Item Detail of a Hermès Kelly 28. */
 export async function saveAsBag(page) {
-  await getButton(page, 'Next').click();
+  await getButton(page, 'Next').click({ timeout: PHOTO_PROCESSING_TIMEOUT_MS });
   await getButton(page, 'Bag').click();
   await fillAttributes(page, 'Hermès', 'Kelly 28');
   await priceAndSave(page);
